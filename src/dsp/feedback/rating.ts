@@ -1,0 +1,11 @@
+/** Scores run from 0 to 1. The lamp is yellow from here. */
+export const RINGING_SCORE = 0.4;
+/** The lamp is red above this score. */
+export const NEAR_FEEDBACK_SCORE = 0.7;
+
+export type FeedbackRating = 'clear' | 'ringing' | 'near-feedback';
+
+export function getFeedbackRating(score: number): FeedbackRating {
+  if (score > NEAR_FEEDBACK_SCORE) return 'near-feedback';
+  return score >= RINGING_SCORE ? 'ringing' : 'clear';
+}
