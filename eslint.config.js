@@ -7,6 +7,7 @@ const TEST_FILES = ['**/*.test.ts', '**/*.test.tsx'];
 
 /** Directories of src/, highest layer first. A directory imports only from lower layers. */
 const LAYERS = [
+  ['shell'],
   ['check', 'analyzer', 'recording', 'training', 'tools', 'settings'],
   ['billing', 'audio-ui'],
   ['audio', 'storage', 'components'],
