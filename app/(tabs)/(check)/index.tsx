@@ -1,0 +1,1 @@
+export { CheckStartScreen as default } from '@/src/check/CheckStartScreen';

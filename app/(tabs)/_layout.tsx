@@ -1,0 +1,27 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { HasTabBarContext, TabBar, type TabDefinition } from '@/src/components/TabBar';
+
+const TABS: readonly TabDefinition[] = [
+  { routeName: '(check)', label: 'Check', icon: 'microphone' },
+  { routeName: 'analyze', label: 'Analyze', icon: 'analyze' },
+  { routeName: 'record', label: 'Record', icon: 'record' },
+  { routeName: 'train', label: 'Train', icon: 'train' },
+  { routeName: 'tools', label: 'Tools', icon: 'tools' },
+];
+
+export default function TabsLayout(): ReactElement {
+  return (
+    <HasTabBarContext value>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} tabs={TABS} />}
+      >
+        {TABS.map(({ routeName }) => (
+          <Tabs.Screen key={routeName} name={routeName} />
+        ))}
+      </Tabs>
+    </HasTabBarContext>
+  );
+}

@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppShell } from '@/src/shell/AppShell';
+
+export { ErrorScreen as ErrorBoundary } from '@/src/shell/ErrorScreen';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppShell>
+      <Stack screenOptions={{ headerShown: false }} />
+    </AppShell>
+  );
+}

@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+
+import { AppRoot } from './src/AppRoot';
+import { createDeviceServices } from './src/services/createDeviceServices';
+
+const services = createDeviceServices();
+
+registerRootComponent(() => <AppRoot services={services} />);
