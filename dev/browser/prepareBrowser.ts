@@ -1,0 +1,16 @@
+import { Appearance } from 'react-native';
+
+declare const CanvasKitInit: () => Promise<unknown>;
+
+/** Supplies what a phone has and a browser lacks. It must finish before the first route loads. */
+export async function prepareBrowser(): Promise<void> {
+  // react-native-web has no native controls to recolour.
+  Appearance.setColorScheme = () => {};
+
+  // Skia's own loader imports `fs`, which would break the phone bundle of this shared entry.
+  await new Promise((onload, onerror) => {
+    const script = document.createElement('script');
+    document.head.append(Object.assign(script, { src: '/canvaskit.js', onload, onerror }));
+  });
+  Object.assign(globalThis, { CanvasKit: await CanvasKitInit() });
+}
