@@ -1,5 +1,7 @@
 import type { AudioNode, BaseAudioContext } from 'react-native-audio-api';
 
+import { smoothParam } from './smoothParam';
+
 /**
  * Builds a sound's nodes, connects them to `output` and starts them at `startTimeSec`. The native
  * engine allows one output per node and rescales anything above full scale, so do not branch and
@@ -38,10 +40,9 @@ export function startSound(
 ): PlayingSound {
   const getNextTimeSec = (): number => context.currentTime + SCHEDULING_LEAD_SEC;
   const fader = context.createGain();
-  const fadeTo = (targetVolume: number, timeSec: number): void => {
-    fader.gain.setTargetAtTime(convertVolumeToGain(targetVolume), timeSec, FADE_TIME_CONSTANT_SEC);
-  };
-  fader.gain.value = 0;
+  const setGain = smoothParam(fader.gain, 0, FADE_TIME_CONSTANT_SEC);
+  const fadeTo = (targetVolume: number, timeSec: number): void =>
+    setGain(convertVolumeToGain(targetVolume), timeSec);
   fader.connect(context.destination);
 
   const startTimeSec = getNextTimeSec();
