@@ -44,6 +44,8 @@ async function checkAndroidProject(): Promise<void> {
     .map(({ $ }) => $['android:name']);
   assert.deepEqual(permissions?.sort(), EXPECTED_ANDROID_PERMISSIONS);
 
+  assert.match(readFileSync('android/gradle.properties', 'utf8'), /AsyncStorage_db_size_in_MB=/);
+
   const application = Manifest.getMainApplicationOrThrow(document);
   assert.equal(application.$['android:allowBackup'], 'false');
   assert.deepEqual(
