@@ -23,7 +23,7 @@ export class LiveAnalyzer {
     this.howlDetector = new HowlDetector(this.frames, this.tracker);
   }
 
-  get spectrum(): Spectrum {
+  get spectrum(): Spectrum & Pick<SpectrumAnalyzer, 'getBandPower'> {
     return this.frames;
   }
 

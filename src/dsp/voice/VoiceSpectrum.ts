@@ -1,7 +1,7 @@
 import { convertPowerToDb } from '../decibels';
 import { RollingWindow } from '../RollingWindow';
 import type { SpectrumAnalyzer } from '../spectrum/SpectrumAnalyzer';
-import { THIRD_OCTAVE_CENTERS_HZ } from '../thirdOctaves';
+import { BAND_EDGE_RATIO, THIRD_OCTAVE_CENTERS_HZ } from '../thirdOctaves';
 
 /** Holds most of the energy of speech and little of ventilation's. */
 const SPEECH_LOWER_HZ = 200;
@@ -12,8 +12,6 @@ const FLOOR_MEMORY_SEC = 0.75;
 const MIN_RISE_OVER_FLOOR_DB = 8;
 /** Longer than FLOOR_MEMORY_SEC, so a steady sound that switches on is not taken for speech. */
 const MIN_VOICED_DURATION_SEC = 1;
-/** From a third-octave band's centre to its edges. */
-const BAND_EDGE_RATIO = 2 ** (1 / 6);
 
 /** Long-term third-octave spectrum of the frames that hold speech. */
 export class VoiceSpectrum {
