@@ -71,6 +71,8 @@ type PillsProps<Value> = {
   options: readonly PillOption<Value>[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** Widths follow the labels, for a row too narrow to give each pill the longest one's. */
+  isSizedByLabel?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -80,6 +82,7 @@ export function Pills<Value extends string | number | boolean>({
   options,
   value: selectedValue,
   onChange,
+  isSizedByLabel,
   style,
 }: PillsProps<Value>): ReactElement {
   return (
@@ -90,7 +93,7 @@ export function Pills<Value extends string | number | boolean>({
           {...pillProps}
           role="radio"
           isSelected={value === selectedValue}
-          style={styles.equalWidth}
+          style={isSizedByLabel ? styles.labelWidth : styles.equalWidth}
           onPress={() => {
             void selectionAsync();
             onChange(value);
@@ -104,6 +107,7 @@ export function Pills<Value extends string | number | boolean>({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
   equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
