@@ -20,6 +20,8 @@ export const userSettingsSchema = z.object({
   toneVolume: volumeSchema.catch(0.3),
   referencePitchHz: defineInteger(REFERENCE_PITCH_RANGE_HZ).catch(STANDARD_PITCH_HZ),
   prefersMonoRecording: z.boolean().catch(false),
+  /** What the last stereo test found, and the user has been told. */
+  microphoneChannels: z.enum(['untested', 'stereo', 'mono']).catch('untested'),
   quizMode: z.enum(['sine', 'ab']).catch('sine'),
   quizLevel: z.enum(['beginner', 'advanced']).catch('beginner'),
   genre: z.enum(['pop', 'rock', 'jazz', 'acoustic']).catch('pop'),
