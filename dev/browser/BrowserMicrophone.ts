@@ -42,6 +42,10 @@ export class BrowserMicrophone implements Microphone {
     return Promise.resolve(false);
   }
 
+  prepareBackgroundCapture(): Promise<void> {
+    return Promise.resolve();
+  }
+
   async start({ channelCount }: CaptureOptions, listener: CaptureListener): Promise<void> {
     this.stream = await navigator.mediaDevices.getUserMedia(CONSTRAINTS);
     const context = (this.context = new AudioContext({ sampleRate: 48000 }));
@@ -58,14 +62,19 @@ export class BrowserMicrophone implements Microphone {
     context.createMediaStreamSource(this.stream).connect(captureNode);
   }
 
-  async stop(): Promise<void> {
+  async stop(onDrained?: () => Promise<void>): Promise<void> {
     stopTracks(this.stream);
     await this.context?.close();
     this.stream = null;
     this.context = null;
+    await onDrained?.();
   }
 
   isPaused(): boolean {
     return false;
+  }
+
+  resume(): void {
+    throw new Error('resume was called, but a browser never pauses capture.');
   }
 }

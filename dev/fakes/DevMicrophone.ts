@@ -36,6 +36,15 @@ export class DevMicrophone extends FakeMicrophone {
       : super.isOverriddenByExternalInput();
   }
 
+  override async prepareBackgroundCapture(): Promise<void> {
+    if (this.source === 'real') await this.realMicrophone.prepareBackgroundCapture();
+  }
+
+  override resume(): void {
+    if (this.isRealMicrophoneRunning) this.realMicrophone.resume();
+    super.resume();
+  }
+
   override isPaused(): boolean {
     return this.isRealMicrophoneRunning ? this.realMicrophone.isPaused() : super.isPaused();
   }
@@ -55,11 +64,11 @@ export class DevMicrophone extends FakeMicrophone {
     }, TICK_INTERVAL_MS);
   }
 
-  override async stop(): Promise<void> {
+  override async stop(onDrained?: () => Promise<void>): Promise<void> {
     clearInterval(this.timer);
-    if (this.isRealMicrophoneRunning) await this.realMicrophone.stop();
+    if (this.isRealMicrophoneRunning) await this.realMicrophone.stop(onDrained);
+    await super.stop(this.isRealMicrophoneRunning ? undefined : onDrained);
     this.isRealMicrophoneRunning = false;
-    await super.stop();
   }
 
   /** Delivers `durationSec` of the stage at once. */

@@ -1,4 +1,5 @@
 import type {
+  CaptureControl,
   CaptureFailure,
   CaptureListener,
   CaptureOptions,
@@ -37,6 +38,10 @@ export class FakeMicrophone implements Microphone {
     return Promise.resolve(this.hasExternalInput);
   }
 
+  prepareBackgroundCapture(): Promise<void> {
+    return Promise.resolve();
+  }
+
   start(options: CaptureOptions, listener: CaptureListener): Promise<void> {
     if (this.capture) return Promise.reject(new Error('start was called while running.'));
     if (this.isStartFailing) return Promise.reject(new Error('isStartFailing is set.'));
@@ -44,13 +49,24 @@ export class FakeMicrophone implements Microphone {
     return Promise.resolve();
   }
 
-  stop(): Promise<void> {
+  async stop(onDrained?: () => Promise<void>): Promise<void> {
     this.capture = null;
-    return Promise.resolve();
+    this.isPausedBySystem = false;
+    await onDrained?.();
   }
 
   isPaused(): boolean {
     return this.isPausedBySystem;
+  }
+
+  resume(): void {
+    this.isPausedBySystem = false;
+  }
+
+  /** Presses a button of Android's recording notification. */
+  pressControl(control: CaptureControl): void {
+    this.isPausedBySystem = control === 'pause';
+    this.capture?.listener.onControl?.(control);
   }
 
   /** Delivers the samples in blocks. Without `right` it is a mono phone, which repeats `left`. */

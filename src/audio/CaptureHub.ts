@@ -16,7 +16,12 @@ import type {
 
 const ANALYSIS_OPTIONS: CaptureOptions = { channelCount: 1 };
 
-type Capture = { options: CaptureOptions; listeners: Set<CaptureListener> };
+export type TakeListener = CaptureListener & {
+  /** Runs after the last block, while the app still holds the audio session. */
+  onDrained?: () => Promise<void>;
+};
+
+type Capture = { options: CaptureOptions; takeListener?: TakeListener };
 type RunningCapture = Capture & { watchdog: CaptureWatchdog; hasFailed: boolean };
 
 /**
@@ -43,8 +48,8 @@ export class CaptureHub {
   }
 
   /** A failure to start is reported to `listener`. Call `stopTake` afterwards in every case. */
-  startTake(options: CaptureOptions, listener: CaptureListener): Promise<void> {
-    this.take = { options: { ...options }, listeners: new Set([listener]) };
+  startTake(options: CaptureOptions, listener: TakeListener): Promise<void> {
+    this.take = { options: { ...options }, takeListener: listener };
     this.isTakeRunning.setState(true);
     return this.reconcile();
   }
@@ -59,7 +64,7 @@ export class CaptureHub {
   private getRequiredCapture(): Capture | null {
     if (this.take) return this.take;
     if (this.screenListeners.size === 0) return null;
-    return { options: ANALYSIS_OPTIONS, listeners: new Set() };
+    return { options: ANALYSIS_OPTIONS };
   }
 
   /** Stops and starts the microphone until it matches what is required now. */
@@ -72,7 +77,7 @@ export class CaptureHub {
       ) {
         running.watchdog.dispose();
         // A microphone that fails to stop has already stopped delivering.
-        await this.microphone.stop().catch(() => {});
+        await this.microphone.stop(running.takeListener?.onDrained).catch(() => {});
         this.running = null;
       }
       const required = this.getRequiredCapture();
@@ -84,7 +89,7 @@ export class CaptureHub {
     const onFailure = (failure: CaptureFailure): void => this.reportFailure(capture, failure);
     const onBlock = (block: PcmBlock): void => {
       if (capture.hasFailed) return;
-      capture.listeners.forEach((listener) => listener.onBlock(block));
+      capture.takeListener?.onBlock(block);
       this.screenListeners.forEach((listener) => listener.onBlock(block));
       capture.watchdog.inspectBlock(block);
     };
@@ -95,17 +100,17 @@ export class CaptureHub {
     const capture: RunningCapture = { ...required, watchdog, hasFailed: false };
     this.running = capture;
     await this.microphone
-      .start(capture.options, { onBlock, onFailure })
+      .start(capture.options, { onBlock, onFailure, onControl: capture.takeListener?.onControl })
       .catch(() => onFailure('error'));
   }
 
   private reportFailure(capture: RunningCapture, failure: CaptureFailure): void {
     if (capture.hasFailed) return;
     capture.hasFailed = true;
-    const listeners = [...capture.listeners, ...this.screenListeners];
+    const listeners = [capture.takeListener, ...this.screenListeners];
     this.screenListeners.clear();
     if (this.take?.options === capture.options) this.take = null;
-    listeners.forEach((listener) => listener.onFailure(failure));
+    listeners.forEach((listener) => listener?.onFailure(failure));
     void this.reconcile();
   }
 }

@@ -6,6 +6,10 @@ const MAX_TICKS_WITHOUT_BLOCK = 4;
 /** A working microphone always has self-noise; exact zeros mean the system has muted it. */
 const MAX_DIGITAL_SILENCE_SEC = 4;
 
+export function isDigitalSilence(samples: Float32Array): boolean {
+  return samples.every((sample) => sample === 0);
+}
+
 /** Calls `onNoSignal` when blocks stop arriving or hold nothing but zeros. */
 export class CaptureWatchdog {
   private ticksWithoutBlock = 0;
@@ -24,7 +28,7 @@ export class CaptureWatchdog {
 
   inspectBlock({ channels, sampleRate }: PcmBlock): void {
     this.ticksWithoutBlock = 0;
-    const isSilent = channels.every((samples) => samples.every((sample) => sample === 0));
+    const isSilent = channels.every(isDigitalSilence);
     this.silenceSec = isSilent ? this.silenceSec + channels[0]!.length / sampleRate : 0;
     if (this.silenceSec >= MAX_DIGITAL_SILENCE_SEC) this.onNoSignal();
   }
