@@ -1,21 +1,25 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { AudioContext } from 'react-native-audio-api';
+import { Audio, AudioContext } from 'react-native-audio-api';
 
 import { createDeviceServices } from '@/src/services/createDeviceServices';
 import type { Services } from '@/src/services/Services';
 
 import { FakeBilling } from './billing.fake';
+import { BrowserFileStore } from './browser/BrowserFileStore';
 import { BrowserMicrophone } from './browser/BrowserMicrophone';
 import { createEntitlementCache } from './fakes/createEntitlementCache';
 import { DevMicrophone } from './fakes/DevMicrophone';
 import { FakeAudioOutput } from './fakes/FakeAudioOutput';
 import { FakeAudioRoute } from './fakes/FakeAudioRoute';
+import { FakeBattery } from './fakes/FakeBattery';
 
 export type DevServices = Services & { microphone: DevMicrophone; billing: FakeBilling };
 
 export type BrowserServices = DevServices & {
   audioOutput: FakeAudioOutput;
   audioRoute: FakeAudioRoute;
+  battery: FakeBattery;
+  fileStore: BrowserFileStore;
 };
 
 export function createPhoneDevServices(): DevServices {
@@ -40,8 +44,11 @@ export function createBrowserServices(): BrowserServices {
       return context;
     }),
     audioRoute: new FakeAudioRoute(),
+    AudioTag: Audio,
+    battery: new FakeBattery(),
     billing: new FakeBilling(),
     entitlementCache: createEntitlementCache(AsyncStorage),
+    fileStore: new BrowserFileStore(),
     keyValueStore: AsyncStorage,
   };
 }

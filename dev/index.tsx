@@ -22,7 +22,9 @@ if (Platform.OS === 'web') {
   const devServices = createBrowserServices();
   // Browser tests and screenshots steer the stand-ins through this global.
   Object.assign(globalThis, { devServices });
-  void prepareBrowser().then(() => registerApp(devServices));
+  void Promise.all([prepareBrowser(), devServices.fileStore.restore()]).then(() =>
+    registerApp(devServices),
+  );
 } else {
   registerApp(createPhoneDevServices());
 }

@@ -6,9 +6,14 @@ import { ListRow } from '@/src/components/ListRow';
 import type { DevServices } from '../DevServices';
 import { ToggleRow } from './ToggleRow';
 import { FakeAudioRoute } from '../fakes/FakeAudioRoute';
+import { FakeBattery } from '../fakes/FakeBattery';
+import { DEFAULT_FREE_BYTE_COUNT, MemoryFileStore } from '../fakes/MemoryFileStore';
+
+const LOW_FREE_BYTE_COUNT = 150e6;
+const LOW_BATTERY_LEVEL = 0.1;
 
 export function PhoneControls({ services }: { services: DevServices }): ReactElement {
-  const { microphone, audioRoute, billing } = services;
+  const { microphone, audioRoute, battery, billing, fileStore } = services;
   return (
     <>
       <GroupedList title="Phone" separatorInset={0}>
@@ -36,6 +41,27 @@ export function PhoneControls({ services }: { services: DevServices }): ReactEle
             onChange={(isOn) => audioRoute.setHeadphonesConnected(isOn)}
           />
         )}
+        {fileStore instanceof MemoryFileStore && (
+          <ToggleRow
+            title="150 MB free"
+            initialValue={fileStore.freeByteCount === LOW_FREE_BYTE_COUNT}
+            onChange={(isOn) =>
+              Object.assign(fileStore, {
+                freeByteCount: isOn ? LOW_FREE_BYTE_COUNT : DEFAULT_FREE_BYTE_COUNT,
+              })
+            }
+          />
+        )}
+        {battery instanceof FakeBattery && (
+          <ToggleRow
+            title="Low battery"
+            initialValue={battery.unpluggedLevel !== null}
+            onChange={(isOn) =>
+              Object.assign(battery, { unpluggedLevel: isOn ? LOW_BATTERY_LEVEL : null })
+            }
+          />
+        )}
+        <ListRow title="Pause from notification" onPress={() => microphone.pressControl('pause')} />
         <ListRow title="Incoming call" onPress={() => microphone.fail('interrupted')} />
       </GroupedList>
       <GroupedList title="Store" separatorInset={0}>

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Audio } from 'react-native-audio-api';
 
 import { AudioSession } from '@/src/audio/device/AudioSession';
 import { DeviceAudioOutput } from '@/src/audio/device/DeviceAudioOutput';
@@ -6,6 +7,8 @@ import { deviceAudioRoute } from '@/src/audio/device/deviceAudioRoute';
 import { DeviceMicrophone } from '@/src/audio/device/DeviceMicrophone';
 import { secureEntitlementCache } from '@/src/billing/secureEntitlementCache';
 import { StoreBilling } from '@/src/billing/StoreBilling';
+import { deviceBattery } from '@/src/recording/deviceBattery';
+import { DeviceFileStore } from '@/src/storage/DeviceFileStore';
 
 import type { Services } from './Services';
 
@@ -15,8 +18,11 @@ export function createDeviceServices(): Services {
     microphone: new DeviceMicrophone(audioSession),
     audioOutput: new DeviceAudioOutput(audioSession),
     audioRoute: deviceAudioRoute,
+    AudioTag: Audio,
+    battery: deviceBattery,
     billing: new StoreBilling(),
     entitlementCache: secureEntitlementCache,
+    fileStore: new DeviceFileStore(),
     keyValueStore: AsyncStorage,
   };
 }
