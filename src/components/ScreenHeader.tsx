@@ -21,6 +21,12 @@ export function leaveScreen(): void {
   else router.replace('/');
 }
 
+export function SettingsButton(): ReactElement {
+  return (
+    <HeaderButton icon="settings" label="Settings" onPress={() => router.navigate('/settings')} />
+  );
+}
+
 export function ScreenHeader({ title, kind, actions }: ScreenHeaderProps): ReactElement {
   if (kind === 'tab') {
     return (
@@ -29,11 +35,7 @@ export function ScreenHeader({ title, kind, actions }: ScreenHeaderProps): React
           {title}
         </Text>
         {actions}
-        <HeaderButton
-          icon="settings"
-          label="Settings"
-          onPress={() => router.navigate('/settings')}
-        />
+        <SettingsButton />
       </View>
     );
   }
