@@ -1,3 +1,3 @@
-export { ScreenStack as default } from '@/src/components/ScreenStack';
+export { AnalyzerLayout as default } from '@/src/analyzer/AnalyzerLayout';
 
 export const unstable_settings = { anchor: 'index' };

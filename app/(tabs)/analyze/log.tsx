@@ -1,0 +1,1 @@
+export { FeedbackLogScreen as default } from '@/src/analyzer/FeedbackLogScreen';
