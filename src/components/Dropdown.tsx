@@ -65,7 +65,8 @@ export function Dropdown<Value extends string>({
       maxHeight={options.length * MIN_TOUCH_SIZE + spacing.xs}
       closeOnBackPressed={Platform.OS === 'android'}
       props={{
-        role: 'button',
+        // The picker's TouchableOpacity does not forward `role`.
+        accessibilityRole: 'button',
         'aria-label': `${label}: ${selectedLabel}`,
         'aria-expanded': isOpen,
       }}
