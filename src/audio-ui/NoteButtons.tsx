@@ -60,6 +60,7 @@ export function NoteButtons({ tone }: { tone: NoteTone }): ReactElement {
             <Pill
               key={direction}
               {...labels}
+              labelVariant="heading"
               isDisabled={isBlocked || !steppedKey}
               onPress={() => steppedKey && tone.playKey(steppedKey)}
               style={styles.semitoneStep}

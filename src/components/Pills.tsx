@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { radii, spacing } from '@/src/theme/metrics';
+import type { TextVariant } from '@/src/theme/typography';
 import { usePalette } from '@/src/theme/usePalette';
 
 import { Icon } from './Icon';
@@ -16,6 +17,7 @@ type PillProps = {
   /** Read by screen readers where `label` is a symbol or an abbreviation. */
   accessibilityLabel?: string;
   role?: 'button' | 'radio';
+  labelVariant?: TextVariant;
   icon?: IconName;
   isSelected?: boolean;
   isDisabled?: boolean;
@@ -27,6 +29,7 @@ export function Pill({
   onPress,
   accessibilityLabel = label,
   role = 'button',
+  labelVariant = 'label',
   icon,
   isSelected = false,
   isDisabled,
@@ -49,7 +52,7 @@ export function Pill({
     >
       {icon && <Icon name={icon} size={15} color={color} />}
       <Text
-        variant="label"
+        variant={labelVariant}
         color={color}
         isCentered
         maxFontSizeMultiplier={1.4}
