@@ -1,1 +1,1 @@
-export { CheckStartScreen as default } from '@/src/check/CheckStartScreen';
+export { CheckStartScreen as default } from '@/src/check/start/CheckStartScreen';

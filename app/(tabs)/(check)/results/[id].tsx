@@ -1,0 +1,1 @@
+export { SavedResultScreen as default } from '@/src/check/history/SavedResultScreen';

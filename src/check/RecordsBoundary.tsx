@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import { Button } from '@/src/components/Button';
+import { EmptyState, LoadingState } from '@/src/components/EmptyState';
+import { formatCount } from '@/src/components/formatText';
+import { Notice } from '@/src/components/Notice';
+import type { RecordStoreState } from '@/src/storage/RecordStore';
+
+type RecordsBoundaryProps = {
+  state: RecordStoreState<unknown> & { reload: () => void };
+  /** Singular name of one record, as the user knows it. */
+  noun: string;
+  children: ReactNode;
+};
+
+/** Shows `children` once the records have loaded, and reports those that are unreadable. */
+export function RecordsBoundary({ state, noun, children }: RecordsBoundaryProps): ReactElement {
+  if (state.status === 'loading') return <LoadingState />;
+  if (state.status === 'failed') {
+    return (
+      <EmptyState
+        icon="storage"
+        title="Could not load"
+        message="The phone’s storage did not answer. Nothing has been deleted."
+      >
+        <Button label="Try again" onPress={state.reload} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      {state.unreadableCount > 0 && (
+        <Notice
+          tone="warning"
+          message={`${formatCount(state.unreadableCount, `saved ${noun}`)} could not be read.`}
+        />
+      )}
+      {children}
+    </>
+  );
+}
