@@ -1,11 +1,13 @@
 /** `npm run --silent analyze -- SUITE FILE.wav...`: prints one line of JSON per file. */
 import { analyzeCheck } from './analyzeCheck';
 import { analyzeLive } from './analyzeLive';
+import { analyzeTuner } from './analyzeTuner';
 import { readRecording, type Recording } from './recording';
 
 const SUITES = new Map<string, (recording: Recording) => object>([
   ['check', analyzeCheck],
   ['live', analyzeLive],
+  ['tuner', analyzeTuner],
 ]);
 
 const [suiteName = '', ...filePaths] = process.argv.slice(2);
