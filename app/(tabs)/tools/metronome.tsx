@@ -1,0 +1,1 @@
+export { MetronomeScreen as default } from '@/src/tools/metronome/MetronomeScreen';

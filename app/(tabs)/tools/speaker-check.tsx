@@ -1,0 +1,1 @@
+export { SpeakerCheckScreen as default } from '@/src/tools/speaker-check/SpeakerCheckScreen';

@@ -1,0 +1,1 @@
+export { TunerScreen as default } from '@/src/tools/tuner/TunerScreen';
