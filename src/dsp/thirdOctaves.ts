@@ -10,10 +10,15 @@ export function getOctaveDistance(firstHz: number, secondHz: number): number {
   return Math.abs(Math.log2(firstHz / secondHz));
 }
 
-export function findNearestThirdOctaveHz(frequencyHz: number): number {
-  return THIRD_OCTAVE_CENTERS_HZ.reduce((nearestHz, centerHz) =>
+/** The element of `centersHz` that is fewest octaves from `frequencyHz`. */
+export function findNearestCenterHz(centersHz: readonly number[], frequencyHz: number): number {
+  return centersHz.reduce((nearestHz, centerHz) =>
     getOctaveDistance(centerHz, frequencyHz) < getOctaveDistance(nearestHz, frequencyHz)
       ? centerHz
       : nearestHz,
   );
+}
+
+export function findNearestThirdOctaveHz(frequencyHz: number): number {
+  return findNearestCenterHz(THIRD_OCTAVE_CENTERS_HZ, frequencyHz);
 }
