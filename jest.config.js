@@ -9,6 +9,7 @@ const createNativeProject = (platform) => ({
   setupFiles: ['<rootDir>/dev/testing/jestSetup.js'],
   testEnvironment: '<rootDir>/dev/testing/jestEnvironment.js',
   moduleNameMapper,
+  transform: { '\\.flac$': '<rootDir>/dev/testing/assetPathTransformer.js' },
   transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns.map(
     (pattern) => pattern.replace('(?!(', `(?!(${ESM_PACKAGES}`),
   ),
