@@ -53,7 +53,7 @@ export function AboutScreen(): ReactElement {
         />
         <ListRow
           title="MuseScore General"
-          subtitle="Instrument sounds in the training tracks, by S. Christian Collins, from FluidR3 by Frank Wen and FluidR3Mono by Michael Cowgill. MIT License."
+          subtitle="Instrument sounds in the training tracks, by S. Christian Collins, from FluidR3 by Frank Wen and FluidR3Mono by Michael Cowgill, with parts by Ethan Winer, Michael Schorsch, Toby Smithe and mirabilos. MIT License; some samples are CC0 or public domain."
         />
         <ListRow
           title="Material Symbols"
