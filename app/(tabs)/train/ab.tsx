@@ -1,0 +1,1 @@
+export { AbScreen as default } from '@/src/training/ab/AbScreen';

@@ -1,0 +1,80 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/src/components/Button';
+import { ButtonRow } from '@/src/components/ButtonRow';
+import { confirmAction } from '@/src/components/dialog/confirmAction';
+import { Notice } from '@/src/components/Notice';
+import { leaveScreen } from '@/src/components/ScreenHeader';
+import { useServices } from '@/src/services/ServicesContext';
+
+import { QuestionView } from './QuestionView';
+import { QuizSession } from './QuizSession';
+import { ScoreView } from './ScoreView';
+import { createQuizSet, getQuizSetStore, type QuizSet } from '../history/quizSets';
+import { useQuizOptions } from '../useQuizOptions';
+
+type QuizRunProps = { setId: string; isSaved: boolean; onRestart: () => void };
+
+/** One set, from its first question to its score. It is saved at the last answer. */
+export function QuizRun({ setId, isSaved, onRestart }: QuizRunProps): ReactElement {
+  const store = getQuizSetStore(useServices());
+  const navigation = useNavigation();
+  const options = useQuizOptions();
+  const [session] = useState(() => new QuizSession(options));
+  const hasAnswers = useStore(session.state, ({ answers }) => answers.length > 0);
+  const [completedSet, setCompletedSet] = useState<QuizSet | null>(null);
+  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const [isScoreShown, setIsScoreShown] = useState(false);
+
+  usePreventRemove(hasAnswers && !isSaved, ({ data }) => {
+    void confirmAction({
+      title: 'Leave this set?',
+      message: 'Your answers are not saved, and the set does not count.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Stay',
+      isDestructive: true,
+    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  function saveSet(set: QuizSet): void {
+    setCompletedSet(set);
+    setHasSaveFailed(false);
+    store.save(set).catch(() => setHasSaveFailed(true));
+  }
+
+  if (!completedSet || !isScoreShown) {
+    return (
+      <QuestionView
+        session={session}
+        onComplete={() =>
+          saveSet(createQuizSet(setId, session.options, session.state.getState().answers))
+        }
+        onShowScore={() => setIsScoreShown(true)}
+      />
+    );
+  }
+  return (
+    <ScoreView
+      set={completedSet}
+      footer={
+        hasSaveFailed ? (
+          <>
+            <Notice
+              tone="danger"
+              message="Could not save this score. Free some storage, then try again."
+            />
+            <Button label="Save again" onPress={() => saveSet(completedSet)} />
+          </>
+        ) : (
+          <ButtonRow>
+            <Button variant="secondary" label="New set" isBusy={!isSaved} onPress={onRestart} />
+            <Button label="Done" onPress={leaveScreen} />
+          </ButtonRow>
+        )
+      }
+    />
+  );
+}

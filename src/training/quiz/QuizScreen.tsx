@@ -1,0 +1,52 @@
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactElement } from 'react';
+
+import { useIsTakeRunning } from '@/src/audio/CaptureHub';
+import { SOUND_BLOCKED_MESSAGE } from '@/src/audio-ui/useSoundPlayer';
+import { LIMIT_EXPLANATIONS } from '@/src/billing/limitExplanations';
+import { requestUpgrade } from '@/src/billing/UpgradeSheet';
+import { Button } from '@/src/components/Button';
+import { EmptyState, LoadingState } from '@/src/components/EmptyState';
+import { Screen } from '@/src/components/Screen';
+
+import { QuizRun } from './QuizRun';
+import { HistoryFailure } from '../history/HistoryFailure';
+import { requestQuizSet, useQuizHistory } from '../history/useQuizHistory';
+
+/** Checks the daily limit itself, because a link opens this route without the Train screen. */
+export function QuizScreen(): ReactElement {
+  const history = useQuizHistory();
+  const isTakeRunning = useIsTakeRunning();
+  const [setId, setSetId] = useState(randomUUID);
+  const isSaved = history.records.some(({ id }) => id === setId);
+
+  async function restart(): Promise<void> {
+    if (await requestQuizSet(history)) setSetId(randomUUID());
+  }
+
+  function renderObstacle(): ReactElement | null {
+    if (history.status === 'loading') return <LoadingState />;
+    if (history.status === 'failed') return <HistoryFailure onRetry={history.reload} />;
+    if (isTakeRunning) {
+      return (
+        <EmptyState icon="record" title="Stop the take first" message={SOUND_BLOCKED_MESSAGE} />
+      );
+    }
+    if (history.remainingSetCount > 0 || isSaved) return null;
+    return (
+      <EmptyState icon="lock" {...LIMIT_EXPLANATIONS['quiz-sets']}>
+        <Button label="See Full version" onPress={() => void requestUpgrade('quiz-sets')} />
+      </EmptyState>
+    );
+  }
+
+  const obstacle = renderObstacle();
+  if (obstacle) {
+    return (
+      <Screen kind="close" title="Quiz">
+        {obstacle}
+      </Screen>
+    );
+  }
+  return <QuizRun key={setId} setId={setId} isSaved={isSaved} onRestart={() => void restart()} />;
+}
