@@ -42,7 +42,9 @@ export function AnalyzerScreen(): ReactElement {
 
   const plotActions = (
     <>
-      <HeaderButton icon="reset" label="Reset peak hold" onPress={drawing.resetPeakHold} />
+      {mode === 'spectrum' && (
+        <HeaderButton icon="reset" label="Reset peak hold" onPress={drawing.resetPeakHold} />
+      )}
       <HeaderButton
         icon={drawing.isFrozen ? 'play' : 'pause'}
         label={drawing.isFrozen ? 'Unfreeze' : 'Freeze'}
