@@ -1,16 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
 import { Text } from '@/src/components/Text';
 import { useElementSize } from '@/src/components/useElementSize';
-import { FADE_DURATION_MS } from '@/src/theme/motion';
 import { usePalette } from '@/src/theme/usePalette';
 
 import { getIntonationColor, IN_TUNE_CENTS } from './cents';
@@ -34,7 +28,8 @@ const MAJOR_TICK_LENGTH = 22;
 const NEEDLE_LENGTH = 108;
 
 const NEEDLE_WIDTH = 4;
-const NEEDLE_MOTION = { duration: FADE_DURATION_MS, easing: Easing.out(Easing.quad) };
+/** Critically damped. Unlike a timed animation, a spring keeps its speed when a reading moves it. */
+const NEEDLE_SPRING = { mass: 1, stiffness: 400, damping: 40 };
 
 type CentsDialProps = {
   /** Null rests a grey needle in the middle. */
@@ -89,10 +84,10 @@ function Tick({ cents }: { cents: number }): ReactElement {
 function Needle({ cents, scale }: { cents: number | null; scale: number }): ReactElement {
   const palette = usePalette();
   const color = cents === null ? palette.track : palette[getIntonationColor(cents)];
-  const targetDegrees = (cents ?? 0) * DEGREES_PER_CENT;
+  const targetDegrees = Math.round(cents ?? 0) * DEGREES_PER_CENT;
   const degrees = useSharedValue(targetDegrees);
   const rotation = useAnimatedStyle(() => ({ transform: [{ rotate: `${degrees.get()}deg` }] }));
-  useEffect(() => degrees.set(withTiming(targetDegrees, NEEDLE_MOTION)), [degrees, targetDegrees]);
+  useEffect(() => degrees.set(withSpring(targetDegrees, NEEDLE_SPRING)), [degrees, targetDegrees]);
 
   // The arm is twice the radius long, so that its centre, about which it turns, is the pivot.
   return (
@@ -105,7 +100,7 @@ function Needle({ cents, scale }: { cents: number | null; scale: number }): Reac
 }
 
 const styles = StyleSheet.create({
-  dial: { width: '100%', aspectRatio: WIDTH / HEIGHT, overflow: 'hidden', pointerEvents: 'none' },
+  dial: { width: '100%', aspectRatio: WIDTH / HEIGHT, pointerEvents: 'none' },
   arm: { position: 'absolute', alignSelf: 'center', width: NEEDLE_WIDTH },
   needle: { borderRadius: NEEDLE_WIDTH / 2 },
   labels: {

@@ -50,15 +50,15 @@ test('a change of sample rate keeps the reading right', async () => {
 
 test('the pitch of A4 moves the reading', async () => {
   await emitTone(await renderApp(URL), 440);
-  await pressControl('Increase pitch of A4');
-  await pressControl('Increase pitch of A4');
+  await pressControl('Increase A4 pitch');
+  await pressControl('Increase A4 pitch');
 
   expect(screen.getByText('8 cents flat')).toBeOnTheScreen();
 });
 
 test('the pitch of A4 moves the note buttons', async () => {
   await renderApp(URL);
-  await pressControl('Decrease pitch of A4');
+  await pressControl('Decrease A4 pitch');
   await pressControl('Play A');
 
   expect(screen.getByText('Playing A4 · 439.0 Hz')).toBeOnTheScreen();

@@ -38,8 +38,8 @@ export function TunerScreen(): ReactElement {
       <Card>
         <StepperRow
           icon="tools"
-          title="Pitch of A4"
-          label="pitch of A4"
+          title="A4 pitch"
+          label="A4 pitch"
           value={referencePitchHz}
           valueText={`${referencePitchHz} Hz`}
           {...REFERENCE_PITCH_RANGE_HZ}
