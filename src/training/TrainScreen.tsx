@@ -9,6 +9,7 @@ import { formatCount } from '@/src/components/formatText';
 import { GroupedList } from '@/src/components/GroupedList';
 import { ListRow } from '@/src/components/ListRow';
 import { Notice } from '@/src/components/Notice';
+import { RecordsBoundary } from '@/src/components/RecordsBoundary';
 import { Screen } from '@/src/components/Screen';
 import { Section } from '@/src/components/Section';
 import { Text } from '@/src/components/Text';
@@ -82,7 +83,9 @@ export function TrainScreen(): ReactElement {
           <LevelPills />
         </Section>
       </View>
-      <HistorySections history={history} />
+      <RecordsBoundary state={history} noun="score">
+        <HistorySections sets={history.records} />
+      </RecordsBoundary>
     </Screen>
   );
 }

@@ -50,7 +50,7 @@ const tourFreeVersion: Tour = async (app, capture) => {
   await capture('sine-wrong');
   await app.press('Close');
   await capture('leave');
-  await app.press('Stay');
+  await app.press('Keep');
   await app.press('Next');
   await answerQuestions(
     app,
@@ -120,7 +120,7 @@ const tourAdvanced: Tour = async (app, capture) => {
   await app.press('12.5 kHz');
   await capture('advanced-wrong');
   await app.press('Close');
-  await app.press('Leave');
+  await app.press('Discard');
 
   await app.page.evaluate(() => devServices.audioRoute.setHeadphonesConnected(true));
   await fixRandomValue(app, 0.01);

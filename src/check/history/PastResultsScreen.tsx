@@ -8,6 +8,7 @@ import { EmptyState } from '@/src/components/EmptyState';
 import { formatCount } from '@/src/components/formatText';
 import { GroupedList } from '@/src/components/GroupedList';
 import { ListRow } from '@/src/components/ListRow';
+import { RecordsBoundary } from '@/src/components/RecordsBoundary';
 import { Screen } from '@/src/components/Screen';
 import { useServices } from '@/src/services/ServicesContext';
 import { useRecords } from '@/src/storage/useRecords';
@@ -15,7 +16,6 @@ import { spacing } from '@/src/theme/metrics';
 
 import { ResultRow } from './ResultRow';
 import { MeasureButton } from '../measuring/MeasureButton';
-import { RecordsBoundary } from '../RecordsBoundary';
 import type { CheckResult } from '../result/checkResult';
 import { getResultStore } from '../result/resultStore';
 import { useRemainingSavesText } from '../result/useRemainingSavesText';

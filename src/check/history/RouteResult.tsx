@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 
 import { EmptyState } from '@/src/components/EmptyState';
+import { RecordsBoundary } from '@/src/components/RecordsBoundary';
 import { Screen } from '@/src/components/Screen';
 import { useServices } from '@/src/services/ServicesContext';
 import { useRecords } from '@/src/storage/useRecords';
 
-import { RecordsBoundary } from '../RecordsBoundary';
 import type { CheckResult } from '../result/checkResult';
 import { getResultStore } from '../result/resultStore';
 

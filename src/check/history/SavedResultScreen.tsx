@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 import { useAllowances } from '@/src/billing/EntitlementStore';
 import { FullBadge } from '@/src/billing/FullBadge';
 import { Button } from '@/src/components/Button';
+import { useLeaveConfirmation } from '@/src/components/dialog/useLeaveConfirmation';
 import { GroupedList } from '@/src/components/GroupedList';
 import { HeaderButton } from '@/src/components/HeaderButton';
 import { ListRow } from '@/src/components/ListRow';
@@ -25,7 +26,6 @@ import { ResultReport } from '../result/ResultReport';
 import { getResultStore } from '../result/resultStore';
 import { shareResult } from '../result/shareResult';
 import { useNotesForm } from '../result/useNotesForm';
-import { useLeaveConfirmation } from '../useLeaveConfirmation';
 import { useVenueName } from '../venues/useVenues';
 
 export function SavedResultScreen(): ReactElement {

@@ -7,6 +7,7 @@ import { formatCount } from '@/src/components/formatText';
 import { GroupedList } from '@/src/components/GroupedList';
 import { IconButton } from '@/src/components/IconButton';
 import { ListRow } from '@/src/components/ListRow';
+import { RecordsBoundary } from '@/src/components/RecordsBoundary';
 import { Screen } from '@/src/components/Screen';
 import { leaveScreen } from '@/src/components/ScreenHeader';
 import { useServices } from '@/src/services/ServicesContext';
@@ -16,7 +17,6 @@ import { spacing } from '@/src/theme/metrics';
 
 import { promptForNewVenue, promptForVenueRename } from './venuePrompts';
 import { getVenueStore, sortVenuesByName, type Venue } from './VenueStore';
-import { RecordsBoundary } from '../RecordsBoundary';
 import { getResultStore } from '../result/resultStore';
 
 export function VenuesScreen(): ReactElement {

@@ -8,6 +8,7 @@ import { formatDayAndTime } from '@/src/components/formatText';
 import { GroupedList } from '@/src/components/GroupedList';
 import { ListRow } from '@/src/components/ListRow';
 import { Notice } from '@/src/components/Notice';
+import { RecordsBoundary } from '@/src/components/RecordsBoundary';
 import { Screen } from '@/src/components/Screen';
 import { showToast } from '@/src/components/toast';
 import { useServices } from '@/src/services/ServicesContext';
@@ -19,7 +20,6 @@ import { getVoiceProfileStore, VOICE_PROFILE_ID, type VoiceProfile } from './voi
 import { REGISTRATION_DURATION_SEC } from './VoiceRegistration';
 import { MeasureButton } from '../measuring/MeasureButton';
 import { NumberedSteps } from '../NumberedSteps';
-import { RecordsBoundary } from '../RecordsBoundary';
 import { SAVE_FAILURE_MESSAGE } from '../result/useNotesForm';
 
 type VoiceStep =

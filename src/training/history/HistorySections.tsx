@@ -2,18 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { formatBandFrequency } from '@/src/audio-ui/formatFrequency';
-import { EmptyState, LoadingState } from '@/src/components/EmptyState';
-import { formatCount, formatDayAndTime } from '@/src/components/formatText';
+import { EmptyState } from '@/src/components/EmptyState';
+import { formatDayAndTime } from '@/src/components/formatText';
 import { GroupedList } from '@/src/components/GroupedList';
 import { ListRow } from '@/src/components/ListRow';
-import { Notice } from '@/src/components/Notice';
 import { spacing } from '@/src/theme/metrics';
 
 import { AccuracyChart } from './AccuracyChart';
 import { findWeakestBand, getBandAccuracies, RECENT_ANSWER_COUNT } from './bandAccuracy';
-import { HistoryFailure } from './HistoryFailure';
 import type { QuizSet } from './quizSets';
-import type { QuizHistory } from './useQuizHistory';
 import { createAbHref } from '../ab/abHref';
 import { describeQuizOptions, LEVEL_LABELS, MODE_LABELS } from '../quizOptions';
 import { useQuizOptions } from '../useQuizOptions';
@@ -47,39 +44,30 @@ function AccuracySection({ sets }: { sets: readonly QuizSet[] }): ReactElement {
   );
 }
 
-export function HistorySections({ history }: { history: QuizHistory }): ReactElement {
-  const { status, records, unreadableCount, reload } = history;
-  if (status === 'loading') return <LoadingState />;
-  if (status === 'failed') return <HistoryFailure onRetry={reload} />;
+/** `sets` is newest first. */
+export function HistorySections({ sets }: { sets: readonly QuizSet[] }): ReactElement {
+  if (sets.length === 0) {
+    return (
+      <EmptyState
+        icon="chart"
+        title="No scores yet"
+        message="Learn the bands in A/B, then finish a quiz to see which ones need practice."
+      />
+    );
+  }
   return (
     <>
-      {unreadableCount > 0 && (
-        <Notice
-          tone="warning"
-          message={`${formatCount(unreadableCount, 'score')} could not be read.`}
-        />
-      )}
-      {records.length === 0 ? (
-        <EmptyState
-          icon="chart"
-          title="No scores yet"
-          message="Learn the bands in A/B, then finish a quiz to see which ones need practice."
-        />
-      ) : (
-        <>
-          <AccuracySection sets={records} />
-          <GroupedList title="Recent scores" separatorInset={spacing.lg}>
-            {records.slice(0, RECENT_SET_COUNT).map((set) => (
-              <ListRow
-                key={set.id}
-                title={describeQuizOptions(set)}
-                subtitle={formatDayAndTime(set.createdAt)}
-                value={`${set.score} / ${set.total}`}
-              />
-            ))}
-          </GroupedList>
-        </>
-      )}
+      <AccuracySection sets={sets} />
+      <GroupedList title="Recent scores" separatorInset={spacing.lg}>
+        {sets.slice(0, RECENT_SET_COUNT).map((set) => (
+          <ListRow
+            key={set.id}
+            title={describeQuizOptions(set)}
+            subtitle={formatDayAndTime(set.createdAt)}
+            value={`${set.score} / ${set.total}`}
+          />
+        ))}
+      </GroupedList>
     </>
   );
 }

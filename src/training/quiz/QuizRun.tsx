@@ -1,11 +1,9 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
-import { confirmAction } from '@/src/components/dialog/confirmAction';
+import { useLeaveConfirmation } from '@/src/components/dialog/useLeaveConfirmation';
 import { Notice } from '@/src/components/Notice';
 import { leaveScreen } from '@/src/components/ScreenHeader';
 import { useServices } from '@/src/services/ServicesContext';
@@ -21,7 +19,6 @@ type QuizRunProps = { setId: string; isSaved: boolean; onRestart: () => void };
 /** One set, from its first question to its score. It is saved at the last answer. */
 export function QuizRun({ setId, isSaved, onRestart }: QuizRunProps): ReactElement {
   const store = getQuizSetStore(useServices());
-  const navigation = useNavigation();
   const options = useQuizOptions();
   const [session] = useState(() => new QuizSession(options));
   const hasAnswers = useStore(session.state, ({ answers }) => answers.length > 0);
@@ -29,14 +26,9 @@ export function QuizRun({ setId, isSaved, onRestart }: QuizRunProps): ReactEleme
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
   const [isScoreShown, setIsScoreShown] = useState(false);
 
-  usePreventRemove(hasAnswers && !isSaved, ({ data }) => {
-    void confirmAction({
-      title: 'Leave this set?',
-      message: 'Your answers are not saved, and the set does not count.',
-      confirmLabel: 'Leave',
-      cancelLabel: 'Stay',
-      isDestructive: true,
-    }).then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+  useLeaveConfirmation(hasAnswers && !isSaved, {
+    title: 'Discard this set?',
+    message: 'Your answers are not saved, and the set does not count.',
   });
 
   function saveSet(set: QuizSet): void {

@@ -183,19 +183,19 @@ describe('a question', () => {
 });
 
 describe('leaving midway', () => {
-  test('Stay keeps the set', async () => {
+  test('Keep returns to the question', async () => {
     await startQuiz();
     await answerQuestions(2);
     await pressControl('Close');
-    await pressControl('Stay');
+    await pressControl('Keep');
     expect(screen.getByText('Question 2 of 10')).toBeOnTheScreen();
   });
 
-  test('Leave uses no set', async () => {
+  test('Discard uses no set', async () => {
     await startQuiz();
     await answerQuestions(2);
     await pressControl('Close');
-    await pressControl('Leave');
+    await pressControl('Discard');
     expect(screen.getByText(TWO_SETS_LEFT)).toBeOnTheScreen();
   });
 });

@@ -6,11 +6,11 @@ import { SOUND_BLOCKED_MESSAGE } from '@/src/audio-ui/useSoundPlayer';
 import { LIMIT_EXPLANATIONS } from '@/src/billing/limitExplanations';
 import { requestUpgrade } from '@/src/billing/UpgradeSheet';
 import { Button } from '@/src/components/Button';
-import { EmptyState, LoadingState } from '@/src/components/EmptyState';
+import { EmptyState } from '@/src/components/EmptyState';
+import { RecordsBoundary } from '@/src/components/RecordsBoundary';
 import { Screen } from '@/src/components/Screen';
 
 import { QuizRun } from './QuizRun';
-import { HistoryFailure } from '../history/HistoryFailure';
 import { requestQuizSet, useQuizHistory } from '../history/useQuizHistory';
 
 /** Checks the daily limit itself, because a link opens this route without the Train screen. */
@@ -24,29 +24,21 @@ export function QuizScreen(): ReactElement {
     if (await requestQuizSet(history)) setSetId(randomUUID());
   }
 
-  function renderObstacle(): ReactElement | null {
-    if (history.status === 'loading') return <LoadingState />;
-    if (history.status === 'failed') return <HistoryFailure onRetry={history.reload} />;
-    if (isTakeRunning) {
-      return (
-        <EmptyState icon="record" title="Stop the take first" message={SOUND_BLOCKED_MESSAGE} />
-      );
-    }
-    if (history.remainingSetCount > 0 || isSaved) return null;
-    return (
-      <EmptyState icon="lock" {...LIMIT_EXPLANATIONS['quiz-sets']}>
-        <Button label="See Full version" onPress={() => void requestUpgrade('quiz-sets')} />
-      </EmptyState>
-    );
+  const isSetAllowed = history.remainingSetCount > 0 || isSaved;
+  if (history.status === 'ready' && isSetAllowed && !isTakeRunning) {
+    return <QuizRun key={setId} setId={setId} isSaved={isSaved} onRestart={() => void restart()} />;
   }
-
-  const obstacle = renderObstacle();
-  if (obstacle) {
-    return (
-      <Screen kind="close" title="Quiz">
-        {obstacle}
-      </Screen>
-    );
-  }
-  return <QuizRun key={setId} setId={setId} isSaved={isSaved} onRestart={() => void restart()} />;
+  return (
+    <Screen kind="close" title="Quiz">
+      <RecordsBoundary state={history} noun="score">
+        {isTakeRunning ? (
+          <EmptyState icon="record" title="Stop the take first" message={SOUND_BLOCKED_MESSAGE} />
+        ) : (
+          <EmptyState icon="lock" {...LIMIT_EXPLANATIONS['quiz-sets']}>
+            <Button label="See Full version" onPress={() => void requestUpgrade('quiz-sets')} />
+          </EmptyState>
+        )}
+      </RecordsBoundary>
+    </Screen>
+  );
 }

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Button } from '@/src/components/Button';
-import { EmptyState, LoadingState } from '@/src/components/EmptyState';
-import { formatCount } from '@/src/components/formatText';
-import { Notice } from '@/src/components/Notice';
-import type { RecordStoreState } from '@/src/storage/RecordStore';
+import { Button } from './Button';
+import { EmptyState, LoadingState } from './EmptyState';
+import { formatCount } from './formatText';
+import { Notice } from './Notice';
 
 type RecordsBoundaryProps = {
-  state: RecordStoreState<unknown> & { reload: () => void };
+  /** What useRecords returns. */
+  state: { status: 'loading' | 'ready' | 'failed'; unreadableCount: number; reload: () => void };
   /** Singular name of one record, as the user knows it. */
   noun: string;
   children: ReactNode;

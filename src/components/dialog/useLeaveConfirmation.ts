@@ -1,7 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 
-import { confirmAction } from '@/src/components/dialog/confirmAction';
+import { confirmAction } from './confirmAction';
 
 type DiscardQuestion = { title: string; message: string };
 
