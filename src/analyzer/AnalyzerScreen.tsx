@@ -29,13 +29,13 @@ const MODE_OPTIONS = [
 
 export function AnalyzerScreen(): ReactElement {
   const { run, listening } = useAnalyzer();
-  const status = useStore(run.status);
+  const logLength = useStore(run.status, (status) => status.log.length);
+  const newestMarkerHz = useStore(run.status, (status) => status.markersHz.at(-1));
   const [mode, setMode] = useState<PlotMode>('spectrum');
   const [instrument, setInstrument] = useUserSetting('instrument');
   const drawing = usePlotDrawing(run, mode);
   const tone = useNoteTone();
   const ownToneHz = tone.soundingNote?.frequencyHz ?? null;
-  const newestMarkerHz = status.markersHz.at(-1);
 
   useEffect(() => run.setOwnToneHz(ownToneHz), [run, ownToneHz]);
   useAnnouncement(newestMarkerHz ? `Feedback at ${formatWholeHz(newestMarkerHz)} hertz` : null);
@@ -46,8 +46,8 @@ export function AnalyzerScreen(): ReactElement {
         <HeaderButton icon="reset" label="Reset peak hold" onPress={drawing.resetPeakHold} />
       )}
       <HeaderButton
-        icon={drawing.isFrozen ? 'play' : 'pause'}
-        label={drawing.isFrozen ? 'Unfreeze' : 'Freeze'}
+        icon={drawing.frozenStatus ? 'play' : 'pause'}
+        label={drawing.frozenStatus ? 'Unfreeze' : 'Freeze'}
         onPress={drawing.toggleFreeze}
       />
     </>
@@ -79,7 +79,6 @@ export function AnalyzerScreen(): ReactElement {
           <PlotCard
             mode={mode}
             drawing={drawing}
-            liveStatus={status}
             instrument={instrument}
             ownTone={tone.soundingNote}
           />
@@ -90,7 +89,7 @@ export function AnalyzerScreen(): ReactElement {
         <ListRow
           icon="list"
           title="Feedback log"
-          value={String(status.log.length)}
+          value={String(logLength)}
           onPress={() => router.navigate('/analyze/log')}
         />
       </Card>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { formatBandFrequency, formatWholeHz } from '@/src/audio-ui/formatFrequency';
 import type { SoundingNote } from '@/src/audio-ui/useNoteTone';
@@ -9,6 +10,7 @@ import { Notice } from '@/src/components/Notice';
 import { spacing } from '@/src/theme/metrics';
 import { ColorSchemeContext } from '@/src/theme/usePalette';
 
+import { useAnalyzer } from './AnalyzerLayout';
 import type { AnalyzerStatus } from './AnalyzerRun';
 import { FeedbackReadout } from './FeedbackReadout';
 import { INSTRUMENT_ZONES, type Instrument } from './instruments';
@@ -21,8 +23,6 @@ import type { PlotDrawing, PlotMode } from './usePlotDrawing';
 type PlotCardProps = {
   mode: PlotMode;
   drawing: PlotDrawing;
-  /** The readout and the clipping banner stay live while the plot is frozen. */
-  liveStatus: AnalyzerStatus;
   instrument: Instrument;
   ownTone: SoundingNote | null;
 };
@@ -39,13 +39,10 @@ function describePlot(mode: PlotMode, { markersHz, strongBandHz }: AnalyzerStatu
 }
 
 /** Always dark, because the peak line is white. */
-export function PlotCard({
-  mode,
-  drawing,
-  liveStatus,
-  instrument,
-  ownTone,
-}: PlotCardProps): ReactElement {
+export function PlotCard({ mode, drawing, instrument, ownTone }: PlotCardProps): ReactElement {
+  // The readout and the clipping banner stay live while the plot is frozen.
+  const liveStatus = useStore(useAnalyzer().run.status);
+  const plotStatus = drawing.frozenStatus ?? liveStatus;
   const minHeight = MIN_PLOT_HEIGHT_RATIO * useWindowDimensions().height;
   const PlotView = mode === 'spectrum' ? SpectrumView : SpectrogramView;
   return (
@@ -56,7 +53,8 @@ export function PlotCard({
         </View>
         <View style={styles.fill}>
           <PlotView
-            label={describePlot(mode, drawing.status)}
+            label={describePlot(mode, plotStatus)}
+            status={plotStatus}
             drawing={drawing}
             renderOverlay={({ width }) => (
               <PlotOverlay
@@ -67,7 +65,7 @@ export function PlotCard({
             )}
             style={[styles.fill, { minHeight }]}
           />
-          {drawing.isFrozen && (
+          {drawing.frozenStatus && (
             <View style={styles.frozenBadge}>
               <Badge label="Frozen" tone="accent" icon="pause" />
             </View>

@@ -17,11 +17,12 @@ const FEEDBACK_LINE_LENGTH = 24;
 export function SpectrogramView({
   label,
   drawing,
+  status,
   renderOverlay,
   style,
 }: PlotViewProps): ReactElement {
   const palette = usePalette();
-  const { markersHz, framesPerSecond } = drawing.status;
+  const { markersHz, framesPerSecond } = status;
 
   function renderPlot(size: PlotSize): ReactElement {
     const pointsPerSec = (size.height * framesPerSecond) / WATERFALL_ROW_COUNT;

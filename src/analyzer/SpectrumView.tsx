@@ -10,6 +10,7 @@ import { convertDbToY } from '@/src/audio-ui/SpectrumTrace';
 import { convertHzToAxisPosition } from '@/src/dsp/logFrequencyAxis';
 import { usePalette } from '@/src/theme/usePalette';
 
+import type { AnalyzerStatus } from './AnalyzerRun';
 import { FeedbackLines } from './FeedbackLines';
 import { FrequencyLabel, LABEL_HEIGHT, ScaleMark } from './PlotLabels';
 import type { PlotDrawing } from './usePlotDrawing';
@@ -17,6 +18,7 @@ import type { PlotDrawing } from './usePlotDrawing';
 export type PlotViewProps = {
   label: string;
   drawing: PlotDrawing;
+  status: AnalyzerStatus;
   renderOverlay: (size: PlotSize) => ReactElement;
   style: StyleProp<ViewStyle>;
 };
@@ -30,11 +32,12 @@ const STRONG_BAND_LABEL_TOP = 10;
 export function SpectrumView({
   label,
   drawing,
+  status,
   renderOverlay,
   style,
 }: PlotViewProps): ReactElement {
   const palette = usePalette();
-  const { markersHz, strongBandHz } = drawing.status;
+  const { markersHz, strongBandHz } = status;
 
   function renderLines(size: PlotSize): ReactElement {
     const { width, height } = size;

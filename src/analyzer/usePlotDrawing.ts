@@ -1,7 +1,6 @@
 import { AlphaType, ColorType, Skia, type SkImage } from '@shopify/react-native-skia';
 import { useEffect, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { useIsScreenActive } from '@/src/audio/useIsScreenActive';
 import { createSilentLevelsDb, PLOT_POINT_COUNT } from '@/src/audio-ui/SpectrumTrace';
@@ -17,9 +16,8 @@ export type PlotDrawing = {
   levelsDb: SharedValue<Float32Array>;
   peakLevelsDb: SharedValue<Float32Array>;
   waterfallImage: SharedValue<SkImage | null>;
-  /** The status that belongs to the picture: while frozen, the one at the time of freezing. */
-  status: AnalyzerStatus;
-  isFrozen: boolean;
+  /** The status at the time of freezing; null while the plot is live. */
+  frozenStatus: AnalyzerStatus | null;
   toggleFreeze: () => void;
   resetPeakHold: () => void;
 };
@@ -50,7 +48,6 @@ export function usePlotDrawing(run: AnalyzerRun, mode: PlotMode): PlotDrawing {
   const peakLevelsDb = useSharedValue(createSilentLevelsDb);
   const waterfallImage = useSharedValue<SkImage | null>(null);
   useDisposeReplaced(waterfallImage);
-  const liveStatus = useStore(run.status);
   const [frozenStatus, setFrozenStatus] = useState<AnalyzerStatus | null>(null);
   const isFrozen = frozenStatus !== null;
   const isDrawing = useIsScreenActive() && !isFrozen;
@@ -78,8 +75,7 @@ export function usePlotDrawing(run: AnalyzerRun, mode: PlotMode): PlotDrawing {
     levelsDb,
     peakLevelsDb,
     waterfallImage,
-    status: frozenStatus ?? liveStatus,
-    isFrozen,
+    frozenStatus,
     toggleFreeze: () => {
       // Both plots freeze at the same instant, so the user can switch between them.
       drawSpectrum();
