@@ -12,7 +12,7 @@ export class MemoryKeyValueStore implements KeyValueStore {
   }
 
   getAllKeys(): Promise<string[]> {
-    return this.read(() => [...this.entries.keys()]);
+    return this.read(() => Array.from(this.entries.keys()));
   }
 
   multiGet(keys: readonly string[]): Promise<[string, string | null][]> {
