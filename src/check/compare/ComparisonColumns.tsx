@@ -12,18 +12,18 @@ import { formatBandTitle, formatNominalFrequency, type Band } from '../bands/ban
 
 type ColumnProps = { title: string; tone: Tone; bands: readonly Band[] };
 
-/** Window width, divided by the system text scale, that three columns need. */
-const MIN_SCALED_WIDTH = 300;
+/** Three fit the narrowest phone. It grows with the system text size, and the columns then wrap. */
+const MIN_COLUMN_WIDTH = 88;
+/** In a narrower window the long titles wrap, so all break before their last word and stay level. */
+const MIN_ONE_LINE_TITLE_WINDOW_WIDTH = 380;
 
 export function ComparisonColumns({
   both,
   currentOnly,
   earlierOnly,
 }: BandComparison): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const flexDirection = width / fontScale < MIN_SCALED_WIDTH ? 'column' : 'row';
   return (
-    <View style={[styles.columns, { flexDirection }]}>
+    <View style={styles.columns}>
       <Column title="Both times" tone="danger" bands={both.map(({ current }) => current)} />
       <Column title="This time only" tone="warning" bands={currentOnly} />
       <Column title="Last time only" tone="success" bands={earlierOnly} />
@@ -32,14 +32,15 @@ export function ComparisonColumns({
 }
 
 function Column({ title, tone, bands }: ColumnProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Card
       accessible
       aria-label={`${title}: ${bands.map(formatBandTitle).join(', ') || 'none'}`}
-      style={styles.column}
+      style={[styles.column, { flexBasis: MIN_COLUMN_WIDTH * fontScale }]}
     >
       <Text variant="footnote" weight="semibold" color={tone}>
-        {title}
+        {width < MIN_ONE_LINE_TITLE_WINDOW_WIDTH ? title.replace(/ (?=\S+$)/, '\n') : title}
       </Text>
       {bands.length === 0 && <Text color="secondaryText">None</Text>}
       {bands.map(({ centerHz, label }) => (
@@ -58,6 +59,6 @@ function Column({ title, tone, bands }: ColumnProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  columns: { gap: spacing.sm },
-  column: { flex: 1, gap: spacing.md, paddingVertical: spacing.md, paddingHorizontal: 10 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  column: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.md, paddingHorizontal: 10 },
 });

@@ -4,6 +4,7 @@ import { showToast } from '@/src/components/toast';
 import type { Services } from '@/src/services/Services';
 
 import { getResultStore } from '../result/resultStore';
+import { DELETE_FAILURE_MESSAGE } from '../storageMessages';
 
 /** Asks first. Resolves with true once the result is deleted. */
 export async function deleteResult(services: Services, resultId: string): Promise<boolean> {
@@ -19,7 +20,7 @@ export async function deleteResult(services: Services, resultId: string): Promis
     await getResultStore(services).remove(resultId);
     return true;
   } catch {
-    showToast('Could not delete. Try again.', 'danger');
+    showToast(DELETE_FAILURE_MESSAGE, 'danger');
     return false;
   }
 }

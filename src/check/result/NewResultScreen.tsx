@@ -1,9 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 
-import { getEntitlementStore } from '@/src/billing/EntitlementStore';
-import { getRemainingCount } from '@/src/billing/freeLimits';
-import { requestUpgrade } from '@/src/billing/UpgradeSheet';
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
 import { confirmDiscard, useLeaveConfirmation } from '@/src/components/dialog/useLeaveConfirmation';
@@ -18,12 +15,11 @@ import { useServices } from '@/src/services/ServicesContext';
 import type { Measurement, ResultNotes } from './checkResult';
 import { NoteFields } from './NoteFields';
 import { ResultReport } from './ResultReport';
-import { getResultStore } from './resultStore';
+import { saveNewResult } from './saveNewResult';
 import { shareResult } from './shareResult';
 import { useNotesForm } from './useNotesForm';
 import { useRemainingSavesText } from './useRemainingSavesText';
 import { useSelectedVenue } from '../venues/useVenues';
-import { promptForNewVenue } from '../venues/venuePrompts';
 import { VenueRow } from '../venues/VenueRow';
 
 type NewResultScreenProps = { measurement: Measurement; onCheckAgain: () => void };
@@ -41,14 +37,8 @@ export function NewResultScreen({ measurement, onCheckAgain }: NewResultScreenPr
 
   async function saveResult(submittedNotes: ResultNotes): Promise<void> {
     if (isSaved) return;
-    const store = getResultStore(services);
-    await store.load();
-    const { resultCount } = getEntitlementStore(services).getAllowances();
-    const hasSaveLeft = getRemainingCount(resultCount, store.createdCount.getState()) > 0;
-    if (!hasSaveLeft && !(await requestUpgrade('results'))) return;
-    const venue = selectedVenue ?? (await promptForNewVenue(services, 'Where was this check?'));
-    if (!venue) return;
-    await store.create({ ...measurement, ...submittedNotes, venueId: venue.id });
+    const result = { ...measurement, ...submittedNotes };
+    if (!(await saveNewResult(services, result, selectedVenue))) return;
     showToast('Result saved', 'success');
     setIsSaved(true);
   }

@@ -1,8 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { isNoteWithinLimit, MAX_NOTE_LENGTH, type ResultNotes } from './checkResult';
-
-export const SAVE_FAILURE_MESSAGE = 'Could not save. Free some space on the phone and try again.';
+import { SAVE_FAILURE_MESSAGE } from '../storageMessages';
 
 type NotesForm = {
   notes: ResultNotes;

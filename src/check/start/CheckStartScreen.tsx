@@ -55,7 +55,7 @@ export function CheckStartScreen(): ReactElement {
 
 function VoiceRow(): ReactElement {
   const { status, records } = useRecords(getVoiceProfileStore(useServices()));
-  const registration = records.length > 0 ? 'Registered' : 'Not registered';
+  const registration = records.length > 0 ? 'Registered' : 'Not set';
   return (
     <ListRow
       icon="voice"

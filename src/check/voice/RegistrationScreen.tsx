@@ -30,16 +30,7 @@ export function RegistrationScreen({
     registration.push(samples, sampleRate, onFinish),
   );
   return (
-    <Screen
-      kind="back"
-      title={title}
-      footer={
-        <>
-          {!problem && <InputLevel levelDbfs={levelDbfs} />}
-          <Button variant="secondary" label="Cancel" onPress={onCancel} />
-        </>
-      }
-    >
+    <Screen kind="back" title={title} footer={!problem && <InputLevel levelDbfs={levelDbfs} />}>
       {problem ? (
         <MeasuringFailure reason={problem} onRetry={onRetry} />
       ) : (
@@ -50,6 +41,8 @@ export function RegistrationScreen({
           message="Say what you say at a sound check: “Check, one, two. Testing, six, seven.”"
         />
       )}
+      {/* Not in the footer, where a double tap on the record button would reach it. */}
+      <Button variant="plain" label="Cancel" onPress={onCancel} />
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ import { getVoiceProfileStore, VOICE_PROFILE_ID, type VoiceProfile } from './voi
 import { REGISTRATION_DURATION_SEC } from './VoiceRegistration';
 import { MeasureButton } from '../measuring/MeasureButton';
 import { NumberedSteps } from '../NumberedSteps';
-import { SAVE_FAILURE_MESSAGE } from '../result/useNotesForm';
+import { DELETE_FAILURE_MESSAGE, SAVE_FAILURE_MESSAGE } from '../storageMessages';
 
 type VoiceStep =
   | { name: 'overview' }
@@ -119,7 +119,7 @@ function RegisteredVoice({ profile }: { profile: VoiceProfile }): ReactElement {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await store.remove(profile.id).catch(() => showToast('Could not delete. Try again.', 'danger'));
+    await store.remove(profile.id).catch(() => showToast(DELETE_FAILURE_MESSAGE, 'danger'));
   }
 
   return (
