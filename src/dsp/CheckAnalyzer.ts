@@ -1,144 +1,132 @@
-import { isSameTone, isToneOrHarmonic } from './feedback/frequencyRange';
-import { HowlDetector } from './feedback/HowlDetector';
-import { RingingDetector } from './feedback/RingingDetector';
-import { ToneTracker } from './feedback/ToneTracker';
+import { FeedbackFinder } from './feedback/FeedbackFinder';
+import type { LampState } from './feedback/Lamp';
+import { type FeedbackBand, getFeedbackRating } from './feedback/rating';
 import { AmbientAnalyzer, type AmbientProfile, hasSignal } from './noise/AmbientAnalyzer';
+import type { MainsHz } from './noise/HumDetector';
 import type { Spectrum } from './spectrum/Spectrum';
 import { SpectrumAnalyzer } from './spectrum/SpectrumAnalyzer';
 import { VoiceSpectrum } from './voice/VoiceSpectrum';
+
+export type { FeedbackBand, LampState };
 
 export const AMBIENT_DURATION_SEC = 15;
 export const HOLD_DURATION_SEC = 3;
 
 export type CheckPhase = 'ambient' | 'voice' | 'hold' | 'done';
-export type FeedbackBand = { centerHz: number; score: number };
-export type LampState = { score: number; frequencyHz: number | null };
+
 export type CheckAnalysis =
   | {
       status: 'measured';
+      /** At most five, best first. */
       bands: FeedbackBand[];
       peakLampScore: number;
+      /** RMS level of the ambient phase. */
       ambientDbfs: number;
-      humHz: 50 | 60 | null;
+      humHz: MainsHz | null;
       hissDetected: boolean;
+      /** 31 third-octave levels of the voice; null when a howl drowned it or none was heard. */
       voiceSpectrumDb: number[] | null;
     }
   | { status: 'no-signal' }
   | { status: 'no-voice' };
 
-/** One Monitor check, from microphone samples to the result. */
+/** One Monitor check, from microphone samples to the result. Phases are timed by sample count. */
 export class CheckAnalyzer {
-  phase: CheckPhase = 'ambient';
-  lamp: LampState = { score: 0, frequencyHz: null };
+  private currentPhase: CheckPhase = 'ambient';
+  private remainingSampleCount: number;
+  private hasReceivedSignal = false;
+  private ambientProfile: AmbientProfile | null = null;
   private readonly frames: SpectrumAnalyzer;
-  private readonly tracker: ToneTracker;
-  private readonly howlDetector: HowlDetector;
   private readonly ambient: AmbientAnalyzer;
   private readonly voice: VoiceSpectrum;
-  private ringing: RingingDetector | null = null;
-  private profile: AmbientProfile | null = null;
-  private remainingSampleCount: number;
-  private readonly howlBands: FeedbackBand[] = [];
-  private ringingBands: FeedbackBand[] = [];
-  private peakLampScore = 0;
-  private redFrameCount = 0;
-  private hadSignal = false;
+  private readonly feedback: FeedbackFinder;
 
   constructor(private readonly sampleRate: number) {
+    this.remainingSampleCount = Math.round(AMBIENT_DURATION_SEC * sampleRate);
     this.frames = new SpectrumAnalyzer(sampleRate, () => this.analyzeFrame());
-    this.tracker = new ToneTracker(this.frames);
-    this.howlDetector = new HowlDetector(this.frames, this.tracker);
     this.ambient = new AmbientAnalyzer(sampleRate, this.frames);
     this.voice = new VoiceSpectrum(this.frames);
-    this.remainingSampleCount = AMBIENT_DURATION_SEC * sampleRate;
+    this.feedback = new FeedbackFinder(this.frames);
+  }
+
+  get phase(): CheckPhase {
+    return this.currentPhase;
+  }
+
+  /** Time left in the ambient phase or the hold; 0 in the other phases. */
+  get remainingSec(): number {
+    return this.remainingSampleCount / this.sampleRate;
   }
 
   get spectrum(): Spectrum {
     return this.frames;
   }
 
-  get remainingSec(): number {
-    return this.remainingSampleCount / this.sampleRate;
+  get lamp(): LampState {
+    return this.feedback.lamp.state;
   }
 
+  /** Takes a block of any size. Samples after the end of the hold are ignored. */
   push(samples: Float32Array): void {
     if (this.phase === 'done') return;
-    if (this.phase === 'voice') return this.frames.push(samples);
-    const chunk = samples.subarray(0, this.remainingSampleCount);
-    if (this.phase === 'ambient') this.ambient.push(chunk);
-    this.frames.push(chunk);
-    this.remainingSampleCount -= chunk.length;
-    if (this.remainingSampleCount > 0) return;
-    if (this.phase === 'hold') {
-      this.phase = 'done';
+    if (this.phase === 'voice') {
+      this.frames.push(samples);
       return;
     }
-    this.phase = 'voice';
-    this.profile = this.ambient.getProfile();
-    this.ringing = new RingingDetector(this.frames, this.profile.levelsDb);
-    this.push(samples.subarray(chunk.length));
+    const phaseSamples = samples.subarray(0, this.remainingSampleCount);
+    if (this.phase === 'ambient') this.ambient.push(phaseSamples);
+    this.frames.push(phaseSamples);
+    this.remainingSampleCount -= phaseSamples.length;
+    if (this.remainingSampleCount > 0) return;
+
+    if (this.phase === 'ambient') this.startVoicePhase();
+    else this.finishHold();
+    this.push(samples.subarray(phaseSamples.length));
   }
 
+  /** Ends the voice phase. Has no effect in any other phase. */
   startHold(): void {
     if (this.phase !== 'voice') return;
-    this.phase = 'hold';
-    this.remainingSampleCount = HOLD_DURATION_SEC * this.sampleRate;
+    this.currentPhase = 'hold';
+    this.remainingSampleCount = Math.round(HOLD_DURATION_SEC * this.sampleRate);
+    this.feedback.startHold();
   }
 
+  /** The findings so far, which are final once `phase` is 'done'. */
   getResult(): CheckAnalysis {
-    if (!this.hadSignal) return { status: 'no-signal' };
-    const profile = this.profile ?? this.ambient.getProfile();
-    const bands = [
-      ...this.howlBands,
-      ...this.ringingBands.filter(
-        (band) =>
-          band.score >= 0.4 &&
-          !this.howlBands.some((howl) => isToneOrHarmonic(band.centerHz, howl.centerHz)),
-      ),
-    ].slice(0, 5);
+    if (!this.hasReceivedSignal) return { status: 'no-signal' };
+    const bands = this.feedback.getBands();
     const voiceSpectrumDb = this.voice.getLevelsDb();
     if (bands.length === 0 && voiceSpectrumDb === null) return { status: 'no-voice' };
+
+    const { rmsLevelDbfs, humHz, hissDetected } = this.ambientProfile ?? this.ambient.getProfile();
+    const hasHowled = bands.some(({ score }) => getFeedbackRating(score) === 'near-feedback');
     return {
       status: 'measured',
       bands,
-      peakLampScore: this.peakLampScore,
-      ambientDbfs: profile.rmsLevelDbfs,
-      humHz: profile.humHz,
-      hissDetected: profile.hissDetected,
-      voiceSpectrumDb: this.howlBands.length > 0 ? null : voiceSpectrumDb,
+      peakLampScore: this.feedback.lamp.peakScore,
+      ambientDbfs: rmsLevelDbfs,
+      humHz,
+      hissDetected,
+      voiceSpectrumDb: hasHowled ? null : voiceSpectrumDb,
     };
   }
 
+  private startVoicePhase(): void {
+    this.currentPhase = 'voice';
+    this.ambientProfile = this.ambient.getProfile();
+    this.feedback.startVoicePhase(this.ambientProfile.levelsDb);
+  }
+
+  private finishHold(): void {
+    this.currentPhase = 'done';
+    this.feedback.finishHold();
+  }
+
   private analyzeFrame(): void {
-    this.hadSignal ||= hasSignal(this.frames);
-    this.tracker.update();
-    this.howlDetector.update();
-    const howls = this.howlDetector.howls.filter((howl) => howl.levelDb > -45);
-    for (const howl of howls) {
-      if (!this.howlBands.some((band) => isSameTone(band.centerHz, howl.frequencyHz))) {
-        this.howlBands.push({ centerHz: howl.frequencyHz, score: 1 });
-      }
-    }
-    if (this.ringing === null) {
-      this.ambient.update();
-    } else if (howls.length === 0) {
-      this.voice.update();
-      this.ringing.update(this.voice.isVoiced);
-      if (this.frames.frameCount % 6 === 0) {
-        this.ringingBands = this.ringing.findModes().map((mode) => ({
-          centerHz: mode.frequencyHz,
-          score: Math.min(0.7, 0.7 * (mode.coherenceRatio / (mode.coherenceRatio + 1.05))),
-        }));
-      }
-    }
-    const [topBand] = this.ringingBands;
-    if (howls[0]) {
-      this.lamp = { score: 1, frequencyHz: howls[0].frequencyHz };
-      this.redFrameCount = this.frames.getFrameCount(1.5);
-    } else if (this.redFrameCount-- <= 0) {
-      const score = topBand?.score ?? 0;
-      this.lamp = { score, frequencyHz: score >= 0.4 ? topBand!.centerHz : this.lamp.frequencyHz };
-    }
-    this.peakLampScore = Math.max(this.peakLampScore, this.lamp.score);
+    this.hasReceivedSignal ||= hasSignal(this.frames);
+    if (this.phase === 'ambient') this.ambient.update();
+    else this.voice.update();
+    this.feedback.update(this.voice.isVoiced);
   }
 }

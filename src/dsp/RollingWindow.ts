@@ -1,4 +1,4 @@
-/** The latest `capacity` values of a series. Each statistic covers the latest `count` of them. */
+/** The latest `capacity` values of a series. A `count` selects the latest of them. */
 export class RollingWindow {
   length = 0;
   private readonly values: Float32Array;
@@ -19,37 +19,46 @@ export class RollingWindow {
   }
 
   /** `age` 0 is the latest value. */
-  getValue(age: number): number {
+  private getValue(age: number): number {
     return this.values[(this.nextIndex - 1 - age + this.capacity) % this.capacity]!;
   }
 
-  getMinimum(count: number = this.length): number {
+  getMinimum(): number {
     let minimum = Infinity;
-    for (let age = 0; age < count; age++) minimum = Math.min(minimum, this.getValue(age));
+    for (let age = 0; age < this.length; age++) minimum = Math.min(minimum, this.getValue(age));
     return minimum;
   }
 
-  getMaximum(count: number = this.length): number {
+  getMaximum(): number {
     let maximum = -Infinity;
-    for (let age = 0; age < count; age++) maximum = Math.max(maximum, this.getValue(age));
+    for (let age = 0; age < this.length; age++) maximum = Math.max(maximum, this.getValue(age));
     return maximum;
   }
 
-  getMean(count: number = this.length): number {
+  getMean(count: number): number {
     let sum = 0;
     for (let age = 0; age < count; age++) sum += this.getValue(age);
     return sum / count;
   }
 
-  getStandardDeviation(count: number = this.length): number {
+  getStandardDeviation(count: number): number {
     const mean = this.getMean(count);
     let squareSum = 0;
     for (let age = 0; age < count; age++) squareSum += (this.getValue(age) - mean) ** 2;
     return Math.sqrt(squareSum / count);
   }
 
+  /** Share of the steps between successive values that fall by more than `minimumDrop`. */
+  getFallingFraction(minimumDrop: number): number {
+    let fallCount = 0;
+    for (let age = 1; age < this.length; age++) {
+      if (this.getValue(age) - this.getValue(age - 1) > minimumDrop) fallCount++;
+    }
+    return fallCount / (this.length - 1);
+  }
+
   /** Least-squares change per value; positive when the series rises. */
-  getSlope(count: number = this.length): number {
+  getSlope(count: number): number {
     const meanAge = (count - 1) / 2;
     let covariance = 0;
     for (let age = 0; age < count; age++) covariance += (meanAge - age) * this.getValue(age);

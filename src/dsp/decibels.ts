@@ -5,6 +5,10 @@ export function convertDbToAmplitude(levelDb: number): number {
   return 10 ** (levelDb / 20);
 }
 
+export function convertDbToPower(levelDb: number): number {
+  return 10 ** (levelDb / 10);
+}
+
 export function convertAmplitudeToDb(amplitude: number): number {
   return Math.max(SILENCE_DB, 20 * Math.log10(amplitude));
 }

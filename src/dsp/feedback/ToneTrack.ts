@@ -11,11 +11,12 @@ export class ToneTrack {
   frameCount = 0;
   /** Consecutive frames, up to now, in which the peak was missing. */
   missedFrameCount = 0;
-  /** Highest level during the attack, from which growth is measured. */
-  onsetLevelDb = 0;
-  maxLevelDb = 0;
+  /** Set by HowlDetector. */
+  isHowl = false;
   readonly recentLevelsDb: RollingWindow;
   readonly recentFrequenciesHz: RollingWindow;
+  /** Highest level during the attack, from which growth is measured. */
+  private onsetLevelDb = 0;
 
   constructor(
     historyFrameCount: number,
@@ -25,10 +26,16 @@ export class ToneTrack {
     this.recentFrequenciesHz = new RollingWindow(historyFrameCount);
   }
 
+  /** Rise since the attack. A played note has none; a howl grows out of the noise. */
+  get growthDb(): number {
+    return this.levelDb - this.onsetLevelDb;
+  }
+
   restart(id: number): void {
     this.id = id;
     this.frameCount = 0;
-    this.maxLevelDb = -Infinity;
+    this.isHowl = false;
+    this.onsetLevelDb = -Infinity;
     this.recentLevelsDb.clear();
     this.recentFrequenciesHz.clear();
   }
@@ -38,8 +45,9 @@ export class ToneTrack {
     this.frequencyHz = frequencyHz;
     this.levelDb = levelDb;
     this.missedFrameCount = 0;
-    if (levelDb > this.maxLevelDb) this.maxLevelDb = levelDb;
-    if (this.frameCount < this.onsetFrameCount) this.onsetLevelDb = this.maxLevelDb;
+    if (this.frameCount < this.onsetFrameCount && levelDb > this.onsetLevelDb) {
+      this.onsetLevelDb = levelDb;
+    }
     this.addFrame();
   }
 

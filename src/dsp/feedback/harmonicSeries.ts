@@ -1,5 +1,11 @@
 import type { ToneTrack } from './ToneTrack';
 
+/** Nearly every instrument has a partial this close to its loudest; a loudspeaker adds less. */
+export const NOTE_SERIES_DB = -20;
+/** A third of a second: longer than a spoken vowel holds its pitch. */
+const MIN_NOTE_FRAME_COUNT = 8;
+/** Any two tones are near some ratio of larger integers, so a higher order needs a third partial. */
+const MAX_PAIR_ORDER = 3;
 /** The loudest partial of a low brass, reed or organ note can be as high as this. */
 const MAX_TONE_ORDER = 8;
 /** Partials this many orders above the tone still count; higher ones match by chance. */
@@ -44,7 +50,19 @@ function measureSeriesDb(tone: ToneTrack, toneOrder: number, tracks: readonly To
     secondStrongestDb = Math.max(secondStrongestDb, Math.min(strongestDb, levelDb));
     strongestDb = Math.max(strongestDb, levelDb);
   }
-  // Any two tones are near some ratio of large integers, so a high order needs a third partial.
-  const seriesDb = toneOrder <= 3 ? strongestDb : secondStrongestDb;
+  const seriesDb = toneOrder <= MAX_PAIR_ORDER ? strongestDb : secondStrongestDb;
   return seriesDb - tone.recentLevelsDb.getMean(frameCount);
+}
+
+export function isNotePartial(tone: ToneTrack, tracks: readonly ToneTrack[]): boolean {
+  return measureHarmonicSeriesDb(tone, tracks) > NOTE_SERIES_DB;
+}
+
+/** Whether the loudest tone belongs to a note that someone sings or plays. */
+export function isNoteSounding(tracks: readonly ToneTrack[]): boolean {
+  let loudest: ToneTrack | undefined;
+  for (const track of tracks) {
+    if (!loudest || track.levelDb > loudest.levelDb) loudest = track;
+  }
+  return !!loudest && loudest.frameCount >= MIN_NOTE_FRAME_COUNT && isNotePartial(loudest, tracks);
 }

@@ -3,6 +3,9 @@ export const RINGING_SCORE = 0.4;
 /** The lamp is red above this score. */
 export const NEAR_FEEDBACK_SCORE = 0.7;
 
+/** A frequency that is likely to feed back. */
+export type FeedbackBand = { centerHz: number; score: number };
+
 export type FeedbackRating = 'clear' | 'ringing' | 'near-feedback';
 
 export function getFeedbackRating(score: number): FeedbackRating {

@@ -1,4 +1,4 @@
-import { convertDbToAmplitude, convertPowerToDb } from '../decibels';
+import { convertDbToPower, convertPowerToDb } from '../decibels';
 import { detectHiss } from './hiss';
 import { HumDetector, type MainsHz } from './HumDetector';
 import { AverageSpectrum } from '../spectrum/AverageSpectrum';
@@ -7,7 +7,7 @@ import { BIN_COUNT, type SpectrumAnalyzer } from '../spectrum/SpectrumAnalyzer';
 /** Leaves out a DC offset, which a Hann window spreads over two bins. */
 const MIN_AUDIBLE_HZ = 20;
 /** Far below a microphone's self-noise: the input is muted or has not started. */
-const MIN_SIGNAL_POWER = convertDbToAmplitude(-120) ** 2;
+const MIN_SIGNAL_POWER = convertDbToPower(-120);
 /** A full-scale sine has a power of 1 in the spectrum and a mean square of 1/2. */
 const MEAN_SQUARE_PER_POWER = 0.5;
 

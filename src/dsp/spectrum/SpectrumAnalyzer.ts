@@ -1,6 +1,6 @@
 import FFT from 'fft.js';
 
-import { SILENCE_DB } from '../decibels';
+import { convertDbToPower, SILENCE_DB } from '../decibels';
 import type { Spectrum } from './Spectrum';
 
 /** 11.7 Hz per bin at 48 kHz. */
@@ -9,8 +9,8 @@ export const FFT_SIZE = 4096;
 export const HOP_SIZE = 2048;
 export const BIN_COUNT = FFT_SIZE / 2;
 /** Equivalent noise bandwidth of the Hann window: the bins' sum counts a signal this often. */
-const NOISE_BANDWIDTH_BINS = 1.5;
-const SILENCE_POWER = 10 ** (SILENCE_DB / 10);
+export const NOISE_BANDWIDTH_BINS = 1.5;
+const SILENCE_POWER = convertDbToPower(SILENCE_DB);
 
 /** Hann window, scaled so that a full-scale sine gives a bin magnitude of 1. */
 const WINDOW = Float64Array.from(
