@@ -5,8 +5,14 @@ import { convertPowerToDb } from '@/src/dsp/decibels';
 import { getCentsDistance } from './cents';
 import { findFundamentalPeriod, MAX_NOTE_RESIDUAL } from './fundamentalPeriod';
 
-/** `frequencyHz` is null when the frame holds no clear pitch. */
-export type PitchEstimate = { frequencyHz: number | null; levelDb: number };
+export type Pitch = {
+  frequencyHz: number;
+  /** True when nearly all the power repeats at a multiple of `frequencyHz`. */
+  hasWeakFundamental: boolean;
+};
+
+/** `pitch` is null when the frame holds no clear one. */
+export type PitchEstimate = { pitch: Pitch | null; levelDb: number };
 
 /** The Tuner's 30 Hz to 2.2 kHz, with room for an instrument that is out of tune. */
 const MIN_PITCH_HZ = 29;
@@ -37,12 +43,11 @@ export class PitchEstimator {
 
   estimatePitch(frame: Float64Array): PitchEstimate {
     const levelDb = measureLevelDb(frame);
-    const pitchHz = levelDb < MIN_LEVEL_DB ? null : this.findPitchHz(frame);
-    const isNote = pitchHz !== null && !isMainsHum(pitchHz, levelDb);
-    return { frequencyHz: isNote ? pitchHz : null, levelDb };
+    const pitch = levelDb < MIN_LEVEL_DB ? null : this.findPitch(frame);
+    return { pitch: pitch && !isMainsHum(pitch.frequencyHz, levelDb) ? pitch : null, levelDb };
   }
 
-  private findPitchHz(frame: Float64Array): number | null {
+  private findPitch(frame: Float64Array): Pitch | null {
     const { decimatedFrame, detector, sampleRate } = this;
     for (let index = 0, end = decimatedFrame.length; index < end; index++) {
       decimatedFrame[index] = frame[DECIMATION_FACTOR * index]!;
@@ -52,9 +57,13 @@ export class PitchEstimator {
       sampleRate / DECIMATION_FACTOR,
     );
     if (1 - clarity > MAX_NOTE_RESIDUAL || detectedHz < MIN_PITCH_HZ) return null;
-    const period = findFundamentalPeriod(frame, sampleRate / detectedHz, sampleRate / MIN_PITCH_HZ);
-    const pitchHz = sampleRate / period;
-    return pitchHz <= MAX_PITCH_HZ ? pitchHz : null;
+    const { period, isExtended } = findFundamentalPeriod(
+      frame,
+      sampleRate / detectedHz,
+      sampleRate / MIN_PITCH_HZ,
+    );
+    const frequencyHz = sampleRate / period;
+    return frequencyHz <= MAX_PITCH_HZ ? { frequencyHz, hasWeakFundamental: isExtended } : null;
   }
 }
 

@@ -22,15 +22,20 @@ const MIN_SIGNIFICANT_RESIDUAL = 0.01;
 /** Measuring across several periods divides the interpolation error by their count. */
 const MIN_MEASURED_LAG = 200;
 
-/** The fundamental's period, of which `estimatedPeriod` may be a multiple or a fraction. */
+/**
+ * The fundamental's period, of which `estimatedPeriod` may be a multiple or a fraction.
+ * `isExtended` is true when a fraction of the result repeats nearly as well.
+ */
 export function findFundamentalPeriod(
   frame: Float64Array,
   estimatedPeriod: number,
   maxPeriod: number,
-): number {
-  const { lag } = extendPeriod(frame, shortenPeriod(frame, estimatedPeriod), maxPeriod);
+): { period: number; isExtended: boolean } {
+  const shortest = shortenPeriod(frame, estimatedPeriod);
+  const { lag } = extendPeriod(frame, shortest, maxPeriod);
   const periodCount = Math.ceil(MIN_MEASURED_LAG / lag);
-  return measurePeriodicity(frame, periodCount * lag, 1).lag / periodCount;
+  const period = measurePeriodicity(frame, periodCount * lag, 1).lag / periodCount;
+  return { period, isExtended: lag > shortest.lag };
 }
 
 function shortenPeriod(frame: Float64Array, period: number): Periodicity {
