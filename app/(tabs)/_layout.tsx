@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { HasTabBarContext, TabBar, type TabDefinition } from '@/src/components/TabBar';
+import { TakeBar } from '@/src/recording/live/TakeBar';
 
 const TABS: readonly TabDefinition[] = [
   { routeName: '(check)', label: 'Check', icon: 'microphone' },
@@ -16,7 +17,12 @@ export default function TabsLayout(): ReactElement {
     <HasTabBarContext value>
       <Tabs
         screenOptions={{ headerShown: false }}
-        tabBar={(props) => <TabBar {...props} tabs={TABS} />}
+        tabBar={(props) => (
+          <>
+            <TakeBar />
+            <TabBar {...props} tabs={TABS} />
+          </>
+        )}
       >
         {TABS.map(({ routeName }) => (
           <Tabs.Screen key={routeName} name={routeName} />
