@@ -1,4 +1,5 @@
 import { convertAmplitudeToDb } from '@/src/dsp/decibels';
+import { findPeak } from '@/src/dsp/findPeak';
 
 const RELEASE_DB_PER_SEC = 30;
 
@@ -7,12 +8,8 @@ export function getNextMeterLevelDbfs(
   previousDbfs: number,
   samples: Float32Array,
   sampleRate: number,
+  peak = findPeak(samples),
 ): number {
-  let peak = 0;
-  for (let index = 0; index < samples.length; index++) {
-    const magnitude = samples[index]! < 0 ? -samples[index]! : samples[index]!;
-    if (magnitude > peak) peak = magnitude;
-  }
   const releasedDbfs = previousDbfs - (RELEASE_DB_PER_SEC * samples.length) / sampleRate;
   return Math.max(convertAmplitudeToDb(peak), releasedDbfs);
 }
