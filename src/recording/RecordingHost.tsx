@@ -25,8 +25,8 @@ export function RecordingHost(): null {
     recorder.recover().catch(() => {});
     return recorder.state.subscribe(({ notice }, previousState) => {
       if (!notice || notice === previousState.notice) return;
-      const { message, tone } = describeNotice(notice);
-      showToast(message, tone);
+      const { title, tone } = describeNotice(notice);
+      showToast(title, tone);
     });
   }, [services]);
 

@@ -6,9 +6,11 @@ import type { TakeNotice } from './recorder/TakeRecorder';
 import { MIN_FREE_BYTE_COUNT } from './takes/freeSpace';
 import type { StopReason } from './takes/Take';
 
+const FREE_LIMIT_TEXT = formatDuration(FREE_TAKE_DURATION_SEC);
+
 /** Why a take ended, where the user did not stop it. */
 export const STOP_EXPLANATIONS: Record<Exclude<StopReason, 'user'>, string> = {
-  'free-limit': `Stopped at ${formatDuration(FREE_TAKE_DURATION_SEC)}, the limit of a free take.`,
+  'free-limit': `Stopped at ${FREE_LIMIT_TEXT}, the limit of a free take.`,
   'low-space': `Stopped because the phone had less than ${formatByteCount(MIN_FREE_BYTE_COUNT)} free.`,
   'write-error': 'Stopped because the phone could not store any more.',
   interrupted: 'Stopped for a call or another app.',
@@ -19,6 +21,7 @@ export const STOP_EXPLANATIONS: Record<Exclude<StopReason, 'user'>, string> = {
   continued: 'This file is full. The recording goes on in the next part.',
 };
 
+/** `title` is for the toast and the bar on other tabs, `message` for the Record screen. */
 export type NoticeText = { title: string; message: string; tone: Tone };
 
 export function describeNotice(notice: TakeNotice): NoticeText {
@@ -38,7 +41,8 @@ export function describeNotice(notice: TakeNotice): NoticeText {
       };
     default:
       return {
-        title: 'Recording stopped',
+        title:
+          notice === 'free-limit' ? `Recording stopped at ${FREE_LIMIT_TEXT}` : 'Recording stopped',
         message: `${STOP_EXPLANATIONS[notice]} Your take is saved.`,
         tone: notice === 'free-limit' ? 'accent' : 'warning',
       };

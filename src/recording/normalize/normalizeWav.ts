@@ -1,7 +1,8 @@
 import { convertDbToAmplitude } from '@/src/dsp/decibels';
+import { findPeak } from '@/src/dsp/findPeak';
 import type { FileHandle, FileStore } from '@/src/storage/FileStore';
 
-import { applyGain, findPeak, viewAsSamples } from '../wav/pcm16';
+import { applyGain, viewAsSamples } from '../wav/pcm16';
 import { FULL_SCALE, getBytesPerFrame, getFrameOffset, type WavFormat } from '../wav/wavFormat';
 import { WavWriter } from '../wav/WavWriter';
 

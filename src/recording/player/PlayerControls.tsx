@@ -1,4 +1,3 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -11,6 +10,7 @@ import { useElementSize } from '@/src/components/useElementSize';
 import { clamp } from '@/src/dsp/clamp';
 import { spacing } from '@/src/theme/metrics';
 
+import { PlayButton } from './PlayButton';
 import { TakeWaveform, WAVEFORM_INSET } from './TakeWaveform';
 import type { TakePlayer } from './useTakePlayer';
 import { formatDuration } from '../formatTake';
@@ -56,12 +56,6 @@ export function PlayerControls({
     .maxDistance(DRAG_THRESHOLD)
     .onStart(({ x }) => player.seek(getSecondsAt(x)));
 
-  function togglePlayback(): void {
-    void impactAsync(ImpactFeedbackStyle.Light);
-    if (player.isPlaying) player.pause();
-    else player.play(take);
-  }
-
   return (
     <View>
       <GestureDetector gesture={Gesture.Race(drag, tap)} touchAction="pan-y">
@@ -96,13 +90,10 @@ export function PlayerControls({
           color="text"
           onPress={() => skip(-SKIP_SEC)}
         />
-        <IconButton
-          icon={player.isPlaying ? 'pause' : 'play'}
-          label={player.isPlaying ? 'Pause' : 'Play'}
-          size={40}
-          color="text"
+        <PlayButton
+          isPlaying={player.isPlaying}
           isDisabled={isPlayDisabled}
-          onPress={togglePlayback}
+          onPress={player.isPlaying ? player.pause : () => player.play(take)}
         />
         <IconButton
           icon="skipForward"

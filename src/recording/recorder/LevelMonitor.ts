@@ -1,7 +1,8 @@
 import type { PcmBlock } from '@/src/audio/Microphone';
 import { getNextMeterLevelDbfs } from '@/src/audio-ui/meterLevel';
 import { ClippingDetector } from '@/src/dsp/ClippingDetector';
-import { convertDbToAmplitude, SILENCE_DB } from '@/src/dsp/decibels';
+import { SILENCE_DB } from '@/src/dsp/decibels';
+import { findPeak } from '@/src/dsp/findPeak';
 
 export type ChannelLevel = { levelDbfs: number; isClipping: boolean };
 
@@ -23,8 +24,8 @@ class ChannelMonitor {
   private secondsSinceClipping = Infinity;
   private readonly clippingDetector = new ClippingDetector();
 
-  push(samples: Float32Array, sampleRate: number): ChannelLevel {
-    this.levelDbfs = getNextMeterLevelDbfs(this.levelDbfs, samples, sampleRate);
+  push(samples: Float32Array, sampleRate: number, peak: number): ChannelLevel {
+    this.levelDbfs = getNextMeterLevelDbfs(this.levelDbfs, samples, sampleRate, peak);
     this.secondsSinceClipping += samples.length / sampleRate;
     if (this.clippingDetector.push(samples)) this.secondsSinceClipping = 0;
     return { levelDbfs: this.levelDbfs, isClipping: this.secondsSinceClipping < CLIPPING_HOLD_SEC };
@@ -36,14 +37,17 @@ export class LevelMonitor {
   private readonly channelMonitors = [new ChannelMonitor(), new ChannelMonitor()];
   private waveform: readonly number[] = [];
   private blockCount = 0;
+  private barPeak = 0;
 
   push({ channels, sampleRate }: PcmBlock): Levels {
-    const levels = channels.map((samples, index) =>
-      this.channelMonitors[index]!.push(samples, sampleRate),
-    );
+    const levels = channels.map((samples, index) => {
+      const peak = findPeak(samples);
+      this.barPeak = Math.max(this.barPeak, peak);
+      return this.channelMonitors[index]!.push(samples, sampleRate, peak);
+    });
     if (++this.blockCount % BLOCKS_PER_BAR === 0) {
-      const amplitude = convertDbToAmplitude(Math.max(...levels.map(({ levelDbfs }) => levelDbfs)));
-      this.waveform = [...this.waveform.slice(1 - MAX_BAR_COUNT), amplitude];
+      this.waveform = [...this.waveform.slice(1 - MAX_BAR_COUNT), this.barPeak];
+      this.barPeak = 0;
     }
     return { channels: levels, waveform: this.waveform };
   }

@@ -1,6 +1,7 @@
+import { findPeak } from '@/src/dsp/findPeak';
 import type { FileHandle, FileStore } from '@/src/storage/FileStore';
 
-import { findPeak, viewAsBytes } from './pcm16';
+import { viewAsBytes } from './pcm16';
 import { FRAMES_PER_PEAK, getPeaksPath } from './peaksFile';
 import {
   BYTES_PER_SAMPLE,

@@ -19,18 +19,6 @@ export function encodePcm16(channels: readonly Float32Array[], frameCount: numbe
   return output;
 }
 
-/** The largest magnitude from `start` up to, but not including, `end`. */
-export function findPeak(samples: Int16Array, start = 0, end = samples.length): number {
-  let highest = 0;
-  let lowest = 0;
-  for (let index = start; index < end; index++) {
-    const sample = samples[index]!;
-    if (sample > highest) highest = sample;
-    else if (sample < lowest) lowest = sample;
-  }
-  return Math.max(highest, -lowest);
-}
-
 /** Multiplies in place and rounds. `gain` must keep every sample under full scale. */
 export function applyGain(samples: Int16Array, gain: number): void {
   const sampleCount = samples.length;
