@@ -132,4 +132,10 @@ const tourAdvanced: Tour = async (app, capture) => {
   await capture('advanced-unplugged');
 };
 
-export const tours = [tourFreeVersion, tourMusic, tourAdvanced];
+const tourUnreadableScore: Tour = async (app, capture) => {
+  await app.seedStorage({ ...createHistory('beginner', 1), 'quizSet/damaged': { score: 'seven' } });
+  await app.open('/train');
+  await capture('unreadable-score');
+};
+
+export const tours = [tourFreeVersion, tourMusic, tourAdvanced, tourUnreadableScore];

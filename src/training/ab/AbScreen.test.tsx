@@ -61,6 +61,18 @@ test('the quiz keeps the music running from one question to the next', async () 
   expect(services.playedSounds).toHaveLength(1);
 });
 
+test.each([
+  ['Beginner', /^Which band is (boosted|cut)\?$/],
+  ['Advanced', 'Which band changed?'],
+])('the music quiz asks %s "%s"', async (level, expectedTitle) => {
+  const services = await renderApp('/train', createTestServices({ isFull: true }));
+  await pressControl('Music', 'radio');
+  await pressControl(new RegExp(level), 'radio');
+  await pressControl('Start quiz');
+  await waitForDecoding(services);
+  expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+});
+
 test('a band’s sine tone plays when the band is tapped', async () => {
   const services = await renderApp('/train/ab');
   await pressControl('Sine tone', 'radio');

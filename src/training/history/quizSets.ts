@@ -9,7 +9,7 @@ import type { QuizOptions } from '../quizOptions';
 
 const answerSchema = z.object({ bandHz: z.number().positive(), answerHz: z.number().positive() });
 
-export const quizSetSchema = z.object({
+const quizSetSchema = z.object({
   id: z.string(),
   createdAt: z.iso.datetime(),
   /** The phone's calendar date at completion, which a later change of time zone does not move. */

@@ -53,8 +53,11 @@ export function QuestionView({
 
   function submitAnswer(answerHz: number): void {
     if (!session.submitAnswer(answerHz)) return;
-    const { Success, Error } = NotificationFeedbackType;
-    void notificationAsync(answerHz === question.bandHz ? Success : Error);
+    void notificationAsync(
+      answerHz === question.bandHz
+        ? NotificationFeedbackType.Success
+        : NotificationFeedbackType.Error,
+    );
     if (isLastQuestion) onComplete();
   }
 

@@ -143,7 +143,9 @@ describe('a question', () => {
     await pressControl(pillLabel, 'radio');
 
     const oneSecond = (await playedSounds.at(-1)!.render()).left.subarray(48_010, 96_011);
-    const cycleCount = oneSecond.filter((sample, i) => sample >= 0 && oneSecond[i - 1]! < 0).length;
+    const cycleCount = oneSecond.filter(
+      (sample, index) => sample >= 0 && oneSecond[index - 1]! < 0,
+    ).length;
     expect(cycleCount).toBe(expectedHz);
   });
 

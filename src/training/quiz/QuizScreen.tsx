@@ -17,7 +17,7 @@ import { requestQuizSet, useQuizHistory } from '../history/useQuizHistory';
 export function QuizScreen(): ReactElement {
   const history = useQuizHistory();
   const isTakeRunning = useIsTakeRunning();
-  const [setId, setSetId] = useState(randomUUID);
+  const [setId, setSetId] = useState<string>(randomUUID);
   const isSaved = history.records.some(({ id }) => id === setId);
 
   async function restart(): Promise<void> {

@@ -3,15 +3,18 @@ import { formatBandFrequency } from '@/src/audio-ui/formatFrequency';
 import type { QuizState } from './QuizSession';
 import { describeBand, describeDistance } from '../bandText';
 import { isCorrect } from '../history/quizSets';
-import type { QuizOptions } from '../quizOptions';
+import type { QuizLevel, QuizOptions } from '../quizOptions';
 
 export type QuestionText = { title: string; message: string };
 
+const TONE_HINTS: Record<QuizLevel, string> = {
+  beginner: 'Go by pitch. The level changes each time.',
+  advanced: 'Silence may be 16 kHz. Do not turn it up.',
+};
+
 function getPrompt({ mode, level }: QuizOptions, gainDb: number): QuestionText {
   if (mode === 'sine') {
-    const hint =
-      level === 'advanced' ? 'Silence may be 16 kHz: do not turn it up.' : 'The level varies.';
-    return { title: 'Which tone is it?', message: `Go by pitch. ${hint}` };
+    return { title: 'Which tone is it?', message: TONE_HINTS[level] };
   }
   const change = level === 'advanced' ? 'changed' : gainDb > 0 ? 'is boosted' : 'is cut';
   return { title: `Which band ${change}?`, message: 'Switch the EQ on and off, then answer.' };
