@@ -54,4 +54,17 @@ const tourSpeakerCheck: Tour = async (app, capture) => {
   await capture('speaker-check-tone');
 };
 
-export const tours = [tourMetronome, tourLongestBar, tourTuner, tourSpeakerCheck];
+const tourDuringTake: Tour = async (app, capture) => {
+  await app.open('/record');
+  await app.press('Start recording');
+  await app.press('Record in stereo');
+  await app.press('Tools', 'tab');
+  for (const title of ['Metronome', 'Tuner', 'Speaker check']) {
+    await app.press(new RegExp(`^${title}`));
+    await app.waitForText('Sound is off while a take is recording.');
+    await capture(`${title.toLowerCase().replace(' ', '-')}-during-take`);
+    await app.press('Back');
+  }
+};
+
+export const tours = [tourMetronome, tourLongestBar, tourTuner, tourSpeakerCheck, tourDuringTake];
