@@ -35,7 +35,7 @@ export class RollingWindow {
     return maximum;
   }
 
-  getMean(count: number): number {
+  getMean(count: number = this.length): number {
     let sum = 0;
     for (let age = 0; age < count; age++) sum += this.getValue(age);
     return sum / count;
