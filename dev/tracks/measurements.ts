@@ -1,5 +1,6 @@
 /** Measurements of 48 kHz audio, given as one array per channel. */
 import { convertAmplitudeToDb, convertPowerToDb } from '@/src/dsp/decibels';
+import { findPeak } from '@/src/dsp/findPeak';
 import { SpectrumAnalyzer } from '@/src/dsp/spectrum/SpectrumAnalyzer';
 import { BAND_EDGE_RATIO, THIRD_OCTAVE_CENTERS_HZ } from '@/src/dsp/thirdOctaves';
 import { TRACK_SAMPLE_RATE } from '@/src/training/sound/equalizer';
@@ -39,13 +40,7 @@ export function measureLoudnessLufs(channels: Channels): number {
 }
 
 export function measurePeakDb(channels: Channels): number {
-  let peak = 0;
-  for (const samples of channels) {
-    for (let index = 0; index < samples.length; index++) {
-      peak = Math.max(peak, Math.abs(samples[index]!));
-    }
-  }
-  return convertAmplitudeToDb(peak);
+  return convertAmplitudeToDb(Math.max(...channels.map((samples) => findPeak(samples))));
 }
 
 /** Level of each band of THIRD_OCTAVE_CENTERS_HZ, in dB relative to the total level. */

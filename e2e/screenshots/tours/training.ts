@@ -138,4 +138,21 @@ const tourUnreadableScore: Tour = async (app, capture) => {
   await capture('unreadable-score');
 };
 
-export const tours = [tourFreeVersion, tourMusic, tourAdvanced, tourUnreadableScore];
+const tourRunningTake: Tour = async (app, capture) => {
+  await app.open('/train/ab');
+  await app.press('Record', 'tab');
+  await app.press('Start recording');
+  await app.press('Record in stereo');
+  await app.press('Train', 'tab');
+  await capture('ab-take-running');
+  await app.press('Back');
+  await capture('take-running');
+};
+
+export const tours = [
+  tourFreeVersion,
+  tourMusic,
+  tourAdvanced,
+  tourUnreadableScore,
+  tourRunningTake,
+];
