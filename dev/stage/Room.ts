@@ -9,8 +9,6 @@ const REVERBERATION_TIME_SEC = 0.6;
 const REFLECTION_COUNT = 4;
 const MIN_REFLECTION_DELAY_SEC = 0.025;
 const MAX_REFLECTION_DELAY_SEC = 0.06;
-/** Puts the reverberant energy about 5 dB below the direct sound. */
-const REFLECTION_GAIN = 0.22;
 
 /** One path that repeats every `delaySamples`, weaker by `feedbackGain` each time. */
 class CombFilter {
@@ -44,12 +42,12 @@ class CombFilter {
 export class Room {
   private readonly paths: CombFilter[];
 
-  constructor(sampleRate: number, random: RandomSource) {
+  constructor(sampleRate: number, reflectionGain: number, random: RandomSource) {
     const reflections = Array.from({ length: REFLECTION_COUNT }, () => {
       const delaySec =
         MIN_REFLECTION_DELAY_SEC + random() * (MAX_REFLECTION_DELAY_SEC - MIN_REFLECTION_DELAY_SEC);
       const feedbackGain = convertDbToAmplitude((-60 * delaySec) / REVERBERATION_TIME_SEC);
-      return new CombFilter(Math.round(delaySec * sampleRate), REFLECTION_GAIN, feedbackGain);
+      return new CombFilter(Math.round(delaySec * sampleRate), reflectionGain, feedbackGain);
     });
     this.paths = [new CombFilter(Math.round(DIRECT_DELAY_SEC * sampleRate), 1, 0), ...reflections];
   }

@@ -31,8 +31,14 @@ export const DEFAULT_STAGE_SETTINGS: StageSettings = {
 };
 
 /** Selects a room whose first modes are near 2.5 kHz and 630 Hz at both 44.1 and 48 kHz. */
-const DEFAULT_SEED = 214;
+const DEFAULT_SEED = 238;
 const THIRD_OCTAVE_QUALITY = 4.32;
+/** Puts the reverberant energy at the stage microphone about 5 dB below the direct sound. */
+const LOOP_REFLECTION_GAIN = 0.22;
+/** The phone is close to the monitor, so no mode falls into a null of the room there. */
+const PHONE_REFLECTION_GAIN = 0.05;
+/** The monitor's range, about 300 Hz to 5 kHz. */
+const MONITOR_PASSBAND = { centerHz: 1250, quality: 0.25 };
 /** Peaks in the combined response of the stage microphone and the monitor. */
 const MONITOR_RESONANCES = [
   { centerHz: 2500, quality: 8, gainDb: 7 },
@@ -75,12 +81,15 @@ export class SimulatedStage {
     seed: number = DEFAULT_SEED,
   ) {
     this.random = createSeededRandom(seed);
-    this.pathToMicrophone = new Room(sampleRate, this.random);
-    this.pathToPhone = new Room(sampleRate, this.random);
+    this.pathToMicrophone = new Room(sampleRate, LOOP_REFLECTION_GAIN, this.random);
+    this.pathToPhone = new Room(sampleRate, PHONE_REFLECTION_GAIN, this.random);
     this.voice = new SyntheticVoice(sampleRate, this.random);
     this.equalizer = new Biquad(sampleRate);
     this.monitorFilters = MONITOR_RESONANCES.map(({ centerHz, quality, gainDb }) =>
       new Biquad(sampleRate).setPeaking(centerHz, quality, gainDb),
+    );
+    this.monitorFilters.push(
+      new Biquad(sampleRate).setBandPass(MONITOR_PASSBAND.centerHz, MONITOR_PASSBAND.quality),
     );
     this.renderStageNoiseSample = createRoomNoise(sampleRate, this.random);
     this.renderRoomNoiseSample = createRoomNoise(sampleRate, this.random);

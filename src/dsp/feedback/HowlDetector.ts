@@ -11,8 +11,6 @@ import type { SpectrumAnalyzer } from '../spectrum/SpectrumAnalyzer';
 const RECENT_DURATION_SEC = 0.5;
 /** Covers a piano note from the hammer to its faint, nearly pure tail. */
 const PROGRAM_MEMORY_SEC = 5;
-/** A howl is about as loud as anything in the last seconds; the tail of a note is not. */
-const MAX_LEVEL_BELOW_PROGRAM_DB = 12;
 /** Struck and plucked notes fade faster than this. */
 const MAX_DECAY_DB_PER_SEC = 1;
 /** A howl is over once it has fallen this far within a second, or this far below the program. */
@@ -58,19 +56,18 @@ export class HowlDetector {
 
   private hasEnded(track: ToneTrack, programPeakDb: number): boolean {
     return (
-      track.levelDb < track.recentLevelsDb.getMaximum() - RELEASE_FALL_DB ||
-      track.levelDb < programPeakDb - RELEASE_LEVEL_BELOW_PROGRAM_DB
+      track.levelDb < programPeakDb - RELEASE_LEVEL_BELOW_PROGRAM_DB ||
+      track.levelDb < track.recentLevelsDb.getMaximum() - RELEASE_FALL_DB
     );
   }
 
   private hasBegun(track: ToneTrack, programPeakDb: number): boolean {
     return (
-      track.levelDb >= programPeakDb - MAX_LEVEL_BELOW_PROGRAM_DB &&
       this.tracker.isCandidate(track) &&
-      !this.isDecaying(track) &&
       !this.hasEnded(track, programPeakDb) &&
+      !this.isDecaying(track) &&
       !this.howls.some((howl) => isToneOrHarmonic(track.frequencyHz, howl.frequencyHz)) &&
-      matchesHowlProfile(this.measureFeatures(track)) &&
+      matchesHowlProfile(this.measureFeatures(track, programPeakDb)) &&
       !this.isExcluded?.(track)
     );
   }
@@ -84,7 +81,7 @@ export class HowlDetector {
     );
   }
 
-  private measureFeatures(track: ToneTrack): HowlFeatures {
+  private measureFeatures(track: ToneTrack, programPeakDb: number): HowlFeatures {
     const count = this.recentFrameCount;
     return {
       frequencyHz: track.frequencyHz,
@@ -92,6 +89,7 @@ export class HowlDetector {
       growthDb: track.growthDb,
       jitterHz: track.recentFrequenciesHz.getStandardDeviation(count),
       shareDb: track.recentLevelsDb.getMean(count) - this.programLevelsDb.getMean(count),
+      loudnessDb: track.levelDb - programPeakDb,
       harmonicSeriesDb: measureHarmonicSeriesDb(track, this.tracker.tracks),
     };
   }

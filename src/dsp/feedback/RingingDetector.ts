@@ -19,7 +19,6 @@ export class RingingDetector {
   private readonly resultEvidence: RingingEvidence;
   private readonly lampEvidence: RingingEvidence;
   private modes: RingingMode[] = [];
-  private intervalFrameCount = 0;
   private intervalVoicedFrameCount = 0;
 
   constructor(
@@ -35,7 +34,7 @@ export class RingingDetector {
   update(isVoiced: boolean): void {
     this.correlator.update();
     if (isVoiced) this.intervalVoicedFrameCount++;
-    if (++this.intervalFrameCount < SEARCH_INTERVAL_FRAMES) return;
+    if (this.correlator.evidence.frameCount < SEARCH_INTERVAL_FRAMES) return;
 
     this.mergeInterval();
     this.modes = findRingingModes(this.resultEvidence, this.spectrum.binWidthHz);
@@ -54,11 +53,12 @@ export class RingingDetector {
 
   private mergeInterval(): void {
     const { evidence } = this.correlator;
+    if (this.intervalVoicedFrameCount > 0) evidence.countStandouts();
     const resultRetention = this.getRetention(this.intervalVoicedFrameCount, RESULT_MEMORY_SEC);
     this.resultEvidence.merge(evidence, resultRetention);
-    this.lampEvidence.merge(evidence, this.getRetention(this.intervalFrameCount, LAMP_MEMORY_SEC));
+    this.lampEvidence.merge(evidence, this.getRetention(evidence.frameCount, LAMP_MEMORY_SEC));
     evidence.clear();
-    this.intervalFrameCount = this.intervalVoicedFrameCount = 0;
+    this.intervalVoicedFrameCount = 0;
   }
 
   private getRetention(frameCount: number, memorySec: number): number {

@@ -3,6 +3,8 @@ export const COMPARISON_RADIUS_BINS = 6;
 const PEAK_RADIUS_BINS = 2;
 /** Added to the compared energy, so that the first second of speech cannot give a high ratio. */
 const PRIOR_ENERGY = 30;
+/** Twice the average energy. */
+const STANDOUT_ENERGY_PER_FRAME = 2;
 
 /** Per-bin sums over whitened frames, in which a bin of average level has an energy of 1. */
 export class RingingEvidence {
@@ -15,12 +17,14 @@ export class RingingEvidence {
   readonly weightedFallsDb: Float64Array;
   /** Sum of the levels before whitening, over `frameCount` frames. */
   readonly levelSumsDb: Float64Array;
+  /** Number of times that `countStandouts` found a bin standing out. */
+  readonly standoutCounts: Float64Array;
   frameCount = 0;
   /** One buffer behind all the arrays above. */
   private readonly sums: Float64Array;
 
   constructor(readonly binCount: number) {
-    this.sums = new Float64Array(6 * binCount);
+    this.sums = new Float64Array(7 * binCount);
     const getRow = (rowIndex: number): Float64Array =>
       this.sums.subarray(rowIndex * binCount, (rowIndex + 1) * binCount);
     this.realCorrelations = getRow(0);
@@ -29,11 +33,21 @@ export class RingingEvidence {
     this.fallingEnergies = getRow(3);
     this.weightedFallsDb = getRow(4);
     this.levelSumsDb = getRow(5);
+    this.standoutCounts = getRow(6);
   }
 
   clear(): void {
     this.sums.fill(0);
     this.frameCount = 0;
+  }
+
+  /** Adds 1 to `standoutCounts` at each bin that is well above average in these frames. */
+  countStandouts(): void {
+    const { energies, standoutCounts, binCount } = this;
+    const minimumEnergy = STANDOUT_ENERGY_PER_FRAME * this.frameCount;
+    for (let binIndex = 0; binIndex < binCount; binIndex++) {
+      if (energies[binIndex]! >= minimumEnergy) standoutCounts[binIndex]!++;
+    }
   }
 
   /** Scales the sums by `retention`, 0 to 1, and adds those of `newer`. */

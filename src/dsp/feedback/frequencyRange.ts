@@ -6,9 +6,7 @@ export const MAX_FEEDBACK_HZ = 18000;
 /** About two bins: peaks any closer merge into one. */
 const SAME_TONE_TOLERANCE_HZ = 20;
 /** A distortion product is an exact multiple; this covers the error of both estimates. */
-const MULTIPLE_TOLERANCE_RATIO = 0.002;
-/** Higher harmonics are too weak to be marked, and so dense that they would match any tone. */
-const MAX_HARMONIC_ORDER = 12;
+const MULTIPLE_TOLERANCE_RATIO = 0.001;
 
 export function isSameTone(firstHz: number, secondHz: number): boolean {
   return Math.abs(firstHz - secondHz) <= SAME_TONE_TOLERANCE_HZ;
@@ -16,7 +14,7 @@ export function isSameTone(firstHz: number, secondHz: number): boolean {
 
 /** Whether `frequencyHz` is the tone at `fundamentalHz` or one of its distortion harmonics. */
 export function isToneOrHarmonic(frequencyHz: number, fundamentalHz: number): boolean {
-  const order = Math.min(MAX_HARMONIC_ORDER, Math.round(frequencyHz / fundamentalHz));
+  const order = Math.round(frequencyHz / fundamentalHz);
   return (
     isSameTone(frequencyHz, fundamentalHz) ||
     Math.abs(frequencyHz - order * fundamentalHz) <= MULTIPLE_TOLERANCE_RATIO * frequencyHz

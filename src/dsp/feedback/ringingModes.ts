@@ -10,6 +10,8 @@ export const RINGING_RATIO = 1.2;
 const FURTHER_MODE_RATIO = 1.1;
 /** A mode has most of its energy in its decay; a whine that the microphone picks up has 0.4. */
 const MIN_FALLING_ENERGY_FRACTION = 0.45;
+/** A mode stands out word after word; one beep or whistle fills fewer quarter seconds of voice. */
+const MIN_STANDOUT_COUNT = 6;
 
 // Weights of the ranking, in dB of strength per dB, relative to the ringing ratio's.
 const PROMINENCE_WEIGHT = 0.8;
@@ -69,6 +71,7 @@ function createMode(evidence: RingingEvidence, binIndex: number, binWidthHz: num
     score: (1 - fraction) * RINGING_SCORE + fraction * NEAR_FEEDBACK_SCORE,
     isConclusive:
       ratio >= RINGING_RATIO &&
+      evidence.standoutCounts[binIndex]! >= MIN_STANDOUT_COUNT &&
       evidence.getFallingEnergyFraction(binIndex) >= MIN_FALLING_ENERGY_FRACTION,
   };
 }
