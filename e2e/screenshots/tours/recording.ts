@@ -90,8 +90,13 @@ const tourFreeTake: Tour = async (app, capture) => {
   await capture('running');
   await app.updateStage({ gainDb: 12 });
   await app.skipAhead(6);
-  await app.page.evaluate(() => devServices.microphone.emit(new Float32Array(4096).fill(1)));
+  await app.page.evaluate(() => {
+    // Holding back further blocks keeps the warning on screen.
+    devServices.microphone.isPausedBySystem = true;
+    devServices.microphone.emit(new Float32Array(4096).fill(1));
+  });
   await capture('clipping');
+  await app.page.evaluate(() => devServices.microphone.resume());
   await app.updateStage({ gainDb: -12 });
   await app.skipAhead(6);
   await app.press('Tools', 'tab');
@@ -128,6 +133,14 @@ const tourMonoPhone: Tour = async (app, capture) => {
   await capture('stopped-in-other-tab');
   await app.press(/Show the take/);
   await capture('interrupted');
+  await app.press('Start recording');
+  await app.page
+    .getByRole('timer')
+    .filter({ hasText: /0:(0[3-9]|[1-5])/ })
+    .waitFor();
+  await app.open('/record');
+  await app.waitForText('Dismiss');
+  await capture('recovered');
 };
 
 const tourTakes: Tour = async (app, capture) => {
@@ -180,4 +193,10 @@ const tourProblems: Tour = async (app, capture) => {
   await capture('take-limit');
 };
 
-export const tours = [tourFreeTake, tourMonoPhone, tourTakes, tourProblems];
+const tourUnreadableRecord: Tour = async (app, capture) => {
+  await app.seedStorage({ 'take/unreadable': {} });
+  await app.open('/record');
+  await capture('unreadable');
+};
+
+export const tours = [tourFreeTake, tourMonoPhone, tourTakes, tourProblems, tourUnreadableRecord];

@@ -30,15 +30,16 @@ export function LiveTake(): ReactElement {
   return (
     <View style={styles.content}>
       <ElapsedTime />
-      <LiveWaveform />
+      <LiveWaveform>
+        {isClipping && (
+          <Notice tone="danger" message="Too loud. Move the phone away from the speakers." />
+        )}
+      </LiveWaveform>
       <Card style={styles.meters}>
         {CHANNEL_NAMES[channelCount].map((name, channelIndex) => (
           <ChannelMeter key={name} name={name} channelIndex={channelIndex} />
         ))}
       </Card>
-      {isClipping && (
-        <Notice tone="danger" message="Too loud. Move the phone away from the speakers." />
-      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useSharedValue } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
@@ -13,8 +13,8 @@ import { BAR_PITCH, BAR_WIDTH, createWaveformPath } from '../waveformPath';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 
-/** The last few seconds, with the newest bar on the right. */
-export function LiveWaveform(): ReactElement {
+/** The last few seconds, with the newest bar on the right. `children` lie over its top. */
+export function LiveWaveform({ children }: PropsWithChildren): ReactElement {
   const palette = usePalette();
   const { width, height, onLayout } = useElementSize();
   const path = useSharedValue('M0 0');
@@ -28,8 +28,14 @@ export function LiveWaveform(): ReactElement {
   });
 
   return (
-    <Card accessible role="img" aria-label="Live waveform" style={styles.well}>
-      <View onLayout={onLayout} style={styles.plot}>
+    <Card style={styles.well}>
+      <View
+        accessible
+        role="img"
+        aria-label="Live waveform"
+        onLayout={onLayout}
+        style={styles.plot}
+      >
         <Svg width={width} height={height}>
           <AnimatedPath
             animatedProps={animatedProps}
@@ -39,6 +45,7 @@ export function LiveWaveform(): ReactElement {
           />
         </Svg>
       </View>
+      {children}
     </Card>
   );
 }
