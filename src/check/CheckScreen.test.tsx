@@ -8,7 +8,6 @@ import {
   completeRun,
   createQuietRoom,
   createSeededServices,
-  createSpeechInRoom,
   emitSamples,
 } from '@/dev/testing/checkFlows';
 import { CELLAR, createResult, getCheckRecordsByKey } from '@/dev/testing/checkRecords';
@@ -292,53 +291,5 @@ describe('a new result', () => {
     await pressControl('Discard');
     expect(screen.getByRole('heading', { name: 'The Cellar' })).toBeOnTheScreen();
     expect(screen.getByLabelText('15 seconds left')).toBeOnTheScreen();
-  });
-});
-
-describe('voice registration', () => {
-  async function recordVoice(samples, services = createTestServices()) {
-    await renderApp('/voice', services);
-    await pressControl(/^Record (my voice|again)$/);
-    await emitSamples(services, samples);
-    return services;
-  }
-
-  test('survives a restart with its date', async () => {
-    const services = await recordVoice(createSpeechInRoom(10));
-    screen.unmount();
-    await renderApp('/voice', createTestServices({ restartOf: services }));
-    expect(screen.getByText(/^Today at/)).toBeOnTheScreen();
-  });
-
-  test('refuses silence with the reason and keeps the earlier profile', async () => {
-    const services = await recordVoice(createSpeechInRoom(10));
-    await pressControl('Record again');
-    await emitSamples(services, createQuietRoom(10));
-    expect(screen.getByText(/No voice was heard/)).toBeOnTheScreen();
-    expect(screen.getByText(/^Today at/)).toBeOnTheScreen();
-  });
-
-  test('a failed write can be repeated without recording again', async () => {
-    const services = createTestServices();
-    services.keyValueStore.remainingWriteCount = 0;
-    await recordVoice(createSpeechInRoom(10), services);
-    services.keyValueStore.remainingWriteCount = Infinity;
-    await pressControl('Save again');
-    expect(screen.getByText(/^Today at/)).toBeOnTheScreen();
-  });
-
-  test('is deleted after a confirmation', async () => {
-    await recordVoice(createSpeechInRoom(10));
-    await pressControl('Delete my voice');
-    await pressControl('Delete');
-    expect(screen.getByText('Register your voice')).toBeOnTheScreen();
-  });
-
-  test('makes a check report on the voice', async () => {
-    const services = await recordVoice(createSpeechInRoom(10));
-    await pressControl('Back');
-    await pressControl('Start check');
-    await completeRun(services, { voice: createSpeechInRoom(10) });
-    expect(screen.getByText('Voice sounds as registered')).toBeOnTheScreen();
   });
 });

@@ -43,6 +43,7 @@ export function CheckScreen(): ReactElement {
         <RunScreen
           key={step.resultId}
           title={title}
+          hasVoiceProfile={voiceProfile !== undefined}
           onFinish={(analysis) => finishRun(step.resultId, analysis)}
           onRetry={startRun}
         />

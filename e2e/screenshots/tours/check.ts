@@ -196,4 +196,20 @@ const tourFreeLimits: Tour = async (app, capture) => {
   await capture('upgrade');
 };
 
-export const tours = [tourRun, tourFirstUse, tourVoice, tourHistory, tourFreeLimits];
+const tourTakeRunning: Tour = async (app, capture) => {
+  await app.open('/record');
+  await app.press('Start recording');
+  await app.press('Record in stereo');
+  await app.waitForText('Stops at 5:00');
+  await app.press('Check', 'tab');
+  await capture('start-take-running');
+};
+
+export const tours = [
+  tourRun,
+  tourFirstUse,
+  tourVoice,
+  tourHistory,
+  tourFreeLimits,
+  tourTakeRunning,
+];

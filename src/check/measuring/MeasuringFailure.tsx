@@ -28,7 +28,7 @@ const EXPLANATIONS = {
     message: 'No voice was heard. Speak a few short phrases, close to the phone.',
   },
   'left-screen': {
-    icon: 'stop',
+    icon: 'microphoneOff',
     title: 'Listening stopped',
     message:
       'A measurement ends when you leave this screen or the app. Stay here until it is done.',

@@ -25,6 +25,7 @@ import { useMeasuring } from '../measuring/useMeasuring';
 
 type RunScreenProps = {
   title: string;
+  hasVoiceProfile: boolean;
   onFinish: (analysis: CheckAnalysis) => void;
   onRetry: () => void;
 };
@@ -43,7 +44,12 @@ const COUNTDOWNS = {
 };
 
 /** One run, from the moment it is mounted. */
-export function RunScreen({ title, onFinish, onRetry }: RunScreenProps): ReactElement {
+export function RunScreen({
+  title,
+  hasVoiceProfile,
+  onFinish,
+  onRetry,
+}: RunScreenProps): ReactElement {
   const [run] = useState(() => new CheckRun());
   const state = useStore(run.state);
   const { phase, rating, remainingSec } = state;
@@ -84,7 +90,7 @@ export function RunScreen({ title, onFinish, onRetry }: RunScreenProps): ReactEl
     >
       <PhaseProgress phase={phase} />
       {phase === 'voice' ? (
-        <VoicePhase {...state} levelsDb={levelsDb} />
+        <VoicePhase {...state} hasVoiceProfile={hasVoiceProfile} levelsDb={levelsDb} />
       ) : (
         <Countdown key={phase} {...COUNTDOWNS[phase]} remainingSec={remainingSec} />
       )}

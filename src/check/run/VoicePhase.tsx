@@ -14,22 +14,32 @@ import { formatNearestFader, getBandLabel } from '../bands/band';
 import { RATING_STYLES } from '../bands/ratingStyles';
 import { Instruction } from '../measuring/Instruction';
 import { useIsCompactHeight } from '../measuring/useIsCompactHeight';
+import { REFERENCE_PHRASE_INSTRUCTION } from '../voice/VoiceRegistration';
 
-type VoicePhaseProps = CheckRunState & { levelsDb: SharedValue<Float32Array> };
+type VoicePhaseProps = CheckRunState & {
+  hasVoiceProfile: boolean;
+  levelsDb: SharedValue<Float32Array>;
+};
 
 const BULB_DIAMETERS = { regular: 84, compact: 48 };
 
-export function VoicePhase({ rating, frequencyHz, levelsDb }: VoicePhaseProps): ReactElement {
+export function VoicePhase({
+  rating,
+  frequencyHz,
+  hasVoiceProfile,
+  levelsDb,
+}: VoicePhaseProps): ReactElement {
   const isCompact = useIsCompactHeight();
   const { lampColor } = RATING_STYLES[rating];
+  const speechInstruction = hasVoiceProfile
+    ? REFERENCE_PHRASE_INSTRUCTION
+    : 'Short phrases into the mic, with pauses.';
   return (
     <View style={styles.phase}>
       <Instruction
         title="Speak now"
         message={
-          rating === 'near-feedback'
-            ? 'If it howls, lower the monitor now.'
-            : 'Short phrases into the mic, with pauses.'
+          rating === 'near-feedback' ? 'If it howls, lower the monitor now.' : speechInstruction
         }
       />
       <Lamp rating={rating} bulbDiameter={BULB_DIAMETERS[isCompact ? 'compact' : 'regular']} />

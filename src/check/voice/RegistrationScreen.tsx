@@ -4,7 +4,11 @@ import { useStore } from 'zustand';
 import { Button } from '@/src/components/Button';
 import { Screen } from '@/src/components/Screen';
 
-import { REGISTRATION_DURATION_SEC, VoiceRegistration } from './VoiceRegistration';
+import {
+  REFERENCE_PHRASE_INSTRUCTION,
+  REGISTRATION_DURATION_SEC,
+  VoiceRegistration,
+} from './VoiceRegistration';
 import { Countdown } from '../measuring/Countdown';
 import { InputLevel } from '../measuring/InputLevel';
 import { MeasuringFailure } from '../measuring/MeasuringFailure';
@@ -38,7 +42,7 @@ export function RegistrationScreen({
           remainingSec={remainingSec}
           durationSec={REGISTRATION_DURATION_SEC}
           title="Keep talking"
-          message="Say what you say at a sound check: “Check, one, two. Testing, six, seven.”"
+          message={REFERENCE_PHRASE_INSTRUCTION}
         />
       )}
       {/* Not in the footer, where a double tap on the record button would reach it. */}

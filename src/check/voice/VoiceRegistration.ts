@@ -3,6 +3,8 @@ import { createStore } from 'zustand/vanilla';
 import { VoiceAnalyzer } from '@/src/dsp/VoiceAnalyzer';
 
 export const REGISTRATION_DURATION_SEC = 10;
+/** Said at registration and in a check: other words alone can differ by 3 dB in sibilance. */
+export const REFERENCE_PHRASE_INSTRUCTION = 'Repeat “Check, one, two, test”, with pauses.';
 
 /** Analyzes REGISTRATION_DURATION_SEC of audio, counted in samples. */
 export class VoiceRegistration {
