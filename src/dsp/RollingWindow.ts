@@ -41,7 +41,7 @@ export class RollingWindow {
     return sum / count;
   }
 
-  getStandardDeviation(count: number): number {
+  getStandardDeviation(count: number = this.length): number {
     const mean = this.getMean(count);
     let squareSum = 0;
     for (let age = 0; age < count; age++) squareSum += (this.getValue(age) - mean) ** 2;

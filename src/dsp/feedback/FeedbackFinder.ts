@@ -52,8 +52,9 @@ export class FeedbackFinder {
     this.holdDecay?.update();
     const loudestHowl = this.logHowls();
     // A howl's harmonics and a held note keep their phase as well as any mode.
-    if (!loudestHowl && !isNoteSounding(this.tracker.tracks))
+    if (!loudestHowl && !isNoteSounding(this.tracker.tracks)) {
       this.ringingDetector?.update(isVoiced);
+    }
     this.lamp.update(
       loudestHowl
         ? { centerHz: loudestHowl.frequencyHz, score: 1 }

@@ -10,6 +10,8 @@ import { BIN_COUNT, type SpectrumAnalyzer } from '../spectrum/SpectrumAnalyzer';
 const MAX_DECAY_DB = 10;
 /** The level at the start is the mean of this many frames. */
 const START_FRAME_COUNT = 3;
+/** A peak of noise wanders by a third of a bin, about 4 Hz; a tone does not. */
+const MAX_JITTER_HZ = 1.5;
 /** Tones further below the loudest are the intermodulation products of a saturated loop. */
 const MAX_LEVEL_SPREAD_DB = 15;
 
@@ -32,7 +34,9 @@ export class HoldDecay {
   findBands(isRoomTone: (track: ToneTrack) => boolean): FeedbackBand[] {
     const { tracks } = this.tracker;
     const startLevelsDb = this.startSpectrum.getLevelsDb();
-    const tones = tracks.filter((track) => this.tracker.isCandidate(track) && !isRoomTone(track));
+    const tones = tracks
+      .filter((track) => this.tracker.isCandidate(track) && !isRoomTone(track))
+      .filter((track) => track.recentFrequenciesHz.getStandardDeviation() <= MAX_JITTER_HZ);
     const loudestDb = Math.max(...tones.map((tone) => tone.levelDb));
     return tones
       .filter((tone) => tone.levelDb >= loudestDb - MAX_LEVEL_SPREAD_DB)

@@ -5,6 +5,8 @@ const PEAK_RADIUS_BINS = 2;
 const PRIOR_ENERGY = 30;
 /** Twice the average energy. */
 const STANDOUT_ENERGY_PER_FRAME = 2;
+/** No room or voice drops by 15 dB from one side of a peak to the other, 100 Hz away. */
+const BAND_EDGE_ENERGY_RATIO = 0.03;
 
 /** Per-bin sums over whitened frames, in which a bin of average level has an energy of 1. */
 export class RingingEvidence {
@@ -88,15 +90,18 @@ export class RingingEvidence {
     return energy > 0 ? this.weightedFallsDb[binIndex]! / energy : 0;
   }
 
-  /** Mean level over that of the bins around it, leaving out the peak's own skirt. */
+  /** Mean level over that of the bins around it. */
   getProminenceDb(binIndex: number): number {
     const { levelSumsDb } = this;
-    let neighborSumDb = 0;
-    for (let offset = PEAK_RADIUS_BINS + 1; offset <= COMPARISON_RADIUS_BINS; offset++) {
-      neighborSumDb += levelSumsDb[binIndex - offset]! + levelSumsDb[binIndex + offset]!;
-    }
-    const neighborCount = 2 * (COMPARISON_RADIUS_BINS - PEAK_RADIUS_BINS);
-    return (levelSumsDb[binIndex]! - neighborSumDb / neighborCount) / this.frameCount;
+    const lowerDb = getSideMean(levelSumsDb, binIndex, -1);
+    const upperDb = getSideMean(levelSumsDb, binIndex, 1);
+    return (levelSumsDb[binIndex]! - (lowerDb + upperDb) / 2) / this.frameCount;
+  }
+
+  /** Whether the input ends just above this bin, where a steep low-pass filter rings by itself. */
+  isBandEdge(binIndex: number): boolean {
+    const lowerEnergy = getSideMean(this.energies, binIndex, -1);
+    return getSideMean(this.energies, binIndex, 1) < BAND_EDGE_ENERGY_RATIO * lowerEnergy;
   }
 
   /** Position, in bins, of the mode that peaks at `binIndex`. */
@@ -113,4 +118,13 @@ export class RingingEvidence {
     const centroidBins = (upper - lower) / (lower + this.getCoherentEnergy(binIndex) + upper);
     return binIndex + offsetBins + Math.round(centroidBins - offsetBins);
   }
+}
+
+/** Mean of the compared bins on one side of `binIndex`, without the peak's own skirt. */
+function getSideMean(values: Float64Array, binIndex: number, direction: 1 | -1): number {
+  let sum = 0;
+  for (let offset = PEAK_RADIUS_BINS + 1; offset <= COMPARISON_RADIUS_BINS; offset++) {
+    sum += values[binIndex + direction * offset]!;
+  }
+  return sum / (COMPARISON_RADIUS_BINS - PEAK_RADIUS_BINS);
 }

@@ -8,7 +8,9 @@ import type { ToneTrack } from './ToneTrack';
 /** No fan or dimmer is this loud at a phone, however noisy the room. */
 const MAX_ROOM_TONE_LEVEL_DB = -30;
 /** A machine's tone is about as loud as the room's noise; a howl is 40 dB or more above it. */
-const MAX_ROOM_TONE_OVER_NOISE_DB = 25;
+const MAX_STEADY_TONE_OVER_NOISE_DB = 25;
+/** A tone that grew out of the noise is a howl at a lower level, as in a null of the room. */
+const MAX_GROWN_TONE_OVER_NOISE_DB = 10;
 /** A phone's self-noise, assumed where the input is cleaner than that. */
 const MIN_NOISE_LEVEL_DB = -80;
 /** A tone that has risen this far over its ambient level has been driven by the voice. */
@@ -25,17 +27,20 @@ export class RoomToneFilter {
     this.median = new NeighborhoodMedian(spectrum.levelsDb);
   }
 
-  /** Call when the ambient phase ends. Until then, a tone is judged by its loudness alone. */
+  /** Call when the ambient phase ends. Until then, a tone is judged against the room's noise. */
   setAmbientLevels(levelsDb: Float32Array): void {
     this.ambientLevelsDb = levelsDb;
   }
 
   isRoomTone(track: ToneTrack): boolean {
-    if (track.levelDb > MAX_ROOM_TONE_LEVEL_DB || track.growthDb >= MIN_HOWL_GROWTH_DB)
-      return false;
-    return this.ambientLevelsDb
-      ? track.levelDb < this.ambientLevelsDb[track.binIndex]! + MIN_RISE_OVER_AMBIENT_DB
-      : track.levelDb < this.measureNoiseLevelDb() + MAX_ROOM_TONE_OVER_NOISE_DB;
+    const levelDb = track.recentLevelsDb.getMean();
+    if (levelDb > MAX_ROOM_TONE_LEVEL_DB) return false;
+    if (this.ambientLevelsDb) {
+      return levelDb < this.ambientLevelsDb[track.binIndex]! + MIN_RISE_OVER_AMBIENT_DB;
+    }
+    const hasGrown = track.growthDb >= MIN_HOWL_GROWTH_DB;
+    const limitDb = hasGrown ? MAX_GROWN_TONE_OVER_NOISE_DB : MAX_STEADY_TONE_OVER_NOISE_DB;
+    return levelDb < this.measureNoiseLevelDb() + limitDb;
   }
 
   /** Broadband level of the current frame without its tones. */

@@ -46,7 +46,7 @@ export function findRingingModes(evidence: RingingEvidence, binWidthHz: number):
     energy = nextEnergy;
   }
   return modes
-    .filter((mode) => mode.centerHz >= MIN_FEEDBACK_HZ)
+    .filter((mode) => mode.centerHz >= MIN_FEEDBACK_HZ && !evidence.isBandEdge(mode.binIndex))
     .sort((first, second) => second.score - first.score);
 }
 
