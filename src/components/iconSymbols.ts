@@ -7,7 +7,6 @@ export const ICON_SYMBOLS = {
   analyze: ['waveform.path.ecg', 'earthquake'],
   appearance: ['circle.lefthalf.filled', 'contrast'],
   back: ['chevron.left', 'chevron_left'],
-  battery: ['battery.25', 'battery_alert'],
   calendar: ['calendar', 'event'],
   chart: ['chart.bar', 'bar_chart'],
   check: ['checkmark', 'check'],
@@ -36,12 +35,9 @@ export const ICON_SYMBOLS = {
   microphoneOff: ['mic.slash', 'mic_off'],
   more: ['ellipsis', 'more_horiz'],
   note: ['music.note', 'music_note'],
-  pause: ['pause.fill', 'pause'],
   phoneCall: ['phone', 'call'],
-  play: ['play.fill', 'play_arrow'],
   plug: ['cable.connector', 'cable'],
   privacy: ['hand.raised', 'shield'],
-  quiz: ['questionmark.circle', 'help'],
   record: ['record.circle', 'radio_button_checked'],
   reset: ['arrow.counterclockwise', 'replay'],
   settings: ['gearshape', 'settings'],
@@ -49,7 +45,6 @@ export const ICON_SYMBOLS = {
   skipBack: ['gobackward.10', 'replay_10'],
   skipForward: ['goforward.10', 'forward_10'],
   speaker: ['hifispeaker', 'speaker'],
-  stop: ['stop.fill', 'stop'],
   storage: ['internaldrive', 'hard_drive'],
   subtract: ['minus', 'remove'],
   tools: ['slider.horizontal.3', 'tune'],
@@ -63,4 +58,11 @@ export const ICON_SYMBOLS = {
   waveform: ['waveform', 'graphic_eq'],
 } as const satisfies Record<string, readonly [SFSymbol, AndroidSymbol]>;
 
-export type IconName = keyof typeof ICON_SYMBOLS;
+/** Solid shapes in a 24-point box, which Android's symbol font has only as outlines. */
+export const ICON_PATHS = {
+  pause: 'M6.5 5.5h2.5v13H6.5zM15 5.5h2.5v13H15z',
+  play: 'M7.5 5v14l12-7z',
+  stop: 'M6.5 6.5h11v11h-11z',
+};
+
+export type IconName = keyof typeof ICON_SYMBOLS | keyof typeof ICON_PATHS;

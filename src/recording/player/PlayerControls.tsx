@@ -1,3 +1,4 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -10,7 +11,6 @@ import { useElementSize } from '@/src/components/useElementSize';
 import { clamp } from '@/src/dsp/clamp';
 import { spacing } from '@/src/theme/metrics';
 
-import { PlayButton } from './PlayButton';
 import { TakeWaveform, WAVEFORM_INSET } from './TakeWaveform';
 import type { TakePlayer } from './useTakePlayer';
 import { formatDuration } from '../formatTake';
@@ -90,10 +90,17 @@ export function PlayerControls({
           color="text"
           onPress={() => skip(-SKIP_SEC)}
         />
-        <PlayButton
-          isPlaying={player.isPlaying}
+        <IconButton
+          icon={player.isPlaying ? 'pause' : 'play'}
+          label={player.isPlaying ? 'Pause' : 'Play'}
+          size={38}
+          color="text"
           isDisabled={isPlayDisabled}
-          onPress={player.isPlaying ? player.pause : () => player.play(take)}
+          onPress={() => {
+            void impactAsync(ImpactFeedbackStyle.Light);
+            if (player.isPlaying) player.pause();
+            else player.play(take);
+          }}
         />
         <IconButton
           icon="skipForward"
