@@ -1,6 +1,7 @@
 import type { AudioBufferSourceNode, AudioNode, BaseAudioContext } from 'react-native-audio-api';
 
-import { createLoopNode } from '../createLoopNode';
+import { createLoopNode } from '@/src/audio/createLoopNode';
+
 import { getBeatFrameCount, isAccentedBeat, writeBar, type ClickPattern } from './clicks';
 
 /** `index` is 0 on the first beat of a bar. `timeSec` is on the audio clock. */

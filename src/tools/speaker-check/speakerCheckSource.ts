@@ -1,7 +1,7 @@
+import { createLoopNode } from '@/src/audio/createLoopNode';
 import type { SoundFactory } from '@/src/audio/SoundPlayer';
 import type { UserSettings } from '@/src/storage/userSettings';
 
-import { createLoopNode } from '../createLoopNode';
 import { renderPinkNoise, renderSweep, renderTone } from './testSignals';
 
 export type Signal = UserSettings['speakerCheckSignal'];

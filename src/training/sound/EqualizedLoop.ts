@@ -5,6 +5,7 @@ import type {
   GainNode,
 } from 'react-native-audio-api';
 
+import { createLoopNode } from '@/src/audio/createLoopNode';
 import { smoothParam } from '@/src/audio/smoothParam';
 import { SCHEDULING_LEAD_SEC, type SoundSource } from '@/src/audio/startSound';
 import { convertDbToAmplitude } from '@/src/dsp/decibels';
@@ -36,11 +37,9 @@ export class EqualizedLoop {
 
   createSource(buffer: AudioBuffer): SoundSource {
     return (context, output, startTimeSec) => {
-      const loop = context.createBufferSource();
+      const loop = createLoopNode(context, buffer);
       const filter = context.createBiquadFilter();
       const makeup = context.createGain();
-      loop.buffer = buffer;
-      loop.loop = true;
       filter.type = 'peaking';
       loop.connect(filter);
       filter.connect(makeup);
