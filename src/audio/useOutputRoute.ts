@@ -1,16 +1,23 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 
+import { memoizeByServices } from '@/src/services/memoizeByServices';
 import { useServices } from '@/src/services/ServicesContext';
 
 import { PHONE_SPEAKER_ROUTE, type OutputRoute } from './AudioRoute';
 import { useIsScreenActive } from './useIsScreenActive';
 
+/** Shared, so that a new screen starts from what the previous one knew. */
+const getLastKnownRoute = memoizeByServices(() => createStore(() => PHONE_SPEAKER_ROUTE));
+
 export function useOutputRoute(): OutputRoute {
-  const { audioRoute } = useServices();
+  const services = useServices();
+  const lastKnownRoute = getLastKnownRoute(services);
   const isScreenActive = useIsScreenActive();
-  const [route, setRoute] = useState(PHONE_SPEAKER_ROUTE);
   useEffect(() => {
-    if (isScreenActive) return audioRoute.subscribe(setRoute);
-  }, [audioRoute, isScreenActive]);
-  return route;
+    if (!isScreenActive) return;
+    return services.audioRoute.subscribe((route) => lastKnownRoute.setState(route, true));
+  }, [services, lastKnownRoute, isScreenActive]);
+  return useStore(lastKnownRoute);
 }

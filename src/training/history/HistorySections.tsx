@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useOutputRoute } from '@/src/audio/useOutputRoute';
 import { formatBandFrequency } from '@/src/audio-ui/formatFrequency';
 import { EmptyState } from '@/src/components/EmptyState';
 import { formatDayAndTime } from '@/src/components/formatText';
@@ -12,15 +13,22 @@ import { AccuracyChart } from './AccuracyChart';
 import { findWeakestBand, getBandAccuracies, RECENT_ANSWER_COUNT } from './bandAccuracy';
 import type { QuizSet } from './quizSets';
 import { createAbHref } from '../ab/abHref';
+import { getAudibleBandsHz } from '../bands';
 import { describeQuizOptions, LEVEL_LABELS, MODE_LABELS } from '../quizOptions';
 import { useQuizOptions } from '../useQuizOptions';
 
 const RECENT_SET_COUNT = 5;
 
-function AccuracySection({ sets }: { sets: readonly QuizSet[] }): ReactElement {
+type AccuracySectionProps = { sets: readonly QuizSet[]; hasHeadphones: boolean };
+
+function AccuracySection({ sets, hasHeadphones }: AccuracySectionProps): ReactElement {
   const options = useQuizOptions();
   const accuracies = getBandAccuracies(sets, options);
-  const weakest = findWeakestBand(accuracies);
+  // A band that the output cannot play is not offered for practice.
+  const audibleBandsHz = getAudibleBandsHz(options.level, hasHeadphones);
+  const weakest = findWeakestBand(
+    accuracies.filter(({ bandHz }) => audibleBandsHz.includes(bandHz)),
+  );
   const scope = accuracies.some(({ askedCount }) => askedCount > 0)
     ? `Last ${RECENT_ANSWER_COUNT} answers per band.`
     : 'Finish a set to fill this chart.';
@@ -46,6 +54,7 @@ function AccuracySection({ sets }: { sets: readonly QuizSet[] }): ReactElement {
 
 /** `sets` is newest first. */
 export function HistorySections({ sets }: { sets: readonly QuizSet[] }): ReactElement {
+  const { isHeadphones } = useOutputRoute();
   if (sets.length === 0) {
     return (
       <EmptyState
@@ -57,7 +66,7 @@ export function HistorySections({ sets }: { sets: readonly QuizSet[] }): ReactEl
   }
   return (
     <>
-      <AccuracySection sets={sets} />
+      <AccuracySection sets={sets} hasHeadphones={isHeadphones} />
       <GroupedList title="Recent scores" separatorInset={spacing.lg}>
         {sets.slice(0, RECENT_SET_COUNT).map((set) => (
           <ListRow

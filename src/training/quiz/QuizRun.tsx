@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { useOutputRoute } from '@/src/audio/useOutputRoute';
 import { Button } from '@/src/components/Button';
 import { ButtonRow } from '@/src/components/ButtonRow';
 import { useLeaveConfirmation } from '@/src/components/dialog/useLeaveConfirmation';
@@ -20,7 +21,8 @@ type QuizRunProps = { setId: string; isSaved: boolean; onRestart: () => void };
 export function QuizRun({ setId, isSaved, onRestart }: QuizRunProps): ReactElement {
   const store = getQuizSetStore(useServices());
   const options = useQuizOptions();
-  const [session] = useState(() => new QuizSession(options));
+  const { isHeadphones } = useOutputRoute();
+  const [session] = useState(() => new QuizSession(options, isHeadphones));
   const hasAnswers = useStore(session.state, ({ answers }) => answers.length > 0);
   const [completedSet, setCompletedSet] = useState<QuizSet | null>(null);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);

@@ -4,14 +4,16 @@ import { getMissedBands } from './missedBands';
 import { QuizSession, type Question } from './QuizSession';
 import type { QuizLevel } from '../quizOptions';
 
-const createSession = (level: QuizLevel, random = createSeededRandom(1)): QuizSession =>
-  new QuizSession({ mode: 'sine', level, genre: 'pop' }, random);
+const createSession = (
+  level: QuizLevel,
+  random = createSeededRandom(1),
+  hasHeadphones = false,
+): QuizSession => new QuizSession({ mode: 'sine', level, genre: 'pop' }, hasHeadphones, random);
 
 /** The questions of 100 seeded sets. */
 function drawSets(level: QuizLevel, hasHeadphones: boolean): Question[][] {
   return Array.from({ length: 100 }, (_, setIndex) => {
-    const session = createSession(level, createSeededRandom(setIndex + 1));
-    session.setHasHeadphones(hasHeadphones);
+    const session = createSession(level, createSeededRandom(setIndex + 1), hasHeadphones);
     const questions: Question[] = [];
     do {
       questions.push(session.state.getState().question);
@@ -114,4 +116,8 @@ test('missed bands are listed once each, the most often missed first', () => {
     { bandHz: 4000, missCount: 2, answersHz: [2000] },
     { bandHz: 250, missCount: 1, answersHz: [500] },
   ]);
+});
+
+test('with headphones, the first question can be 63 Hz', () => {
+  expect(drawSets('advanced', true).map(([first]) => first.bandHz)).toContain(63);
 });

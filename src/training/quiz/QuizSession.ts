@@ -26,10 +26,10 @@ export type QuizState = {
 /** One set. Each question is drawn when it is due, for the output that is connected then. */
 export class QuizSession {
   readonly state: StoreApi<QuizState>;
-  private hasHeadphones = false;
 
   constructor(
     readonly options: QuizOptions,
+    private hasHeadphones: boolean,
     private readonly random: RandomSource = Math.random,
   ) {
     this.state = createStore<QuizState>(() => ({
