@@ -71,7 +71,8 @@ export function DialogHost({ children }: PropsWithChildren): ReactElement {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={dialog !== null} style={styles.fill}>
+      {/* Not collapsable, or hiding it would move the navigator to another native parent. */}
+      <View collapsable={false} aria-hidden={dialog !== null} style={styles.fill}>
         {children}
       </View>
       {dialog && (
@@ -109,6 +110,8 @@ const useStyles = createThemedStyles((palette) => ({
     flexShrink: 1,
     marginVertical: spacing.xl,
     borderRadius: radii.dialog,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: palette.hairline,
     overflow: 'hidden',
   },
 }));
