@@ -13,20 +13,25 @@ type RecordsBoundaryProps = {
   children: ReactNode;
 };
 
+type RecordsUnavailableProps = { status: 'loading' | 'failed'; onRetry: () => void };
+
+export function RecordsUnavailable({ status, onRetry }: RecordsUnavailableProps): ReactElement {
+  if (status === 'loading') return <LoadingState />;
+  return (
+    <EmptyState
+      icon="storage"
+      title="Could not load"
+      message="The phone’s storage did not answer. Nothing has been deleted."
+    >
+      <Button label="Try again" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
 /** Shows `children` once the records have loaded, and reports those that are unreadable. */
 export function RecordsBoundary({ state, noun, children }: RecordsBoundaryProps): ReactElement {
-  if (state.status === 'loading') return <LoadingState />;
-  if (state.status === 'failed') {
-    return (
-      <EmptyState
-        icon="storage"
-        title="Could not load"
-        message="The phone’s storage did not answer. Nothing has been deleted."
-      >
-        <Button label="Try again" onPress={state.reload} />
-      </EmptyState>
-    );
-  }
+  if (state.status !== 'ready')
+    return <RecordsUnavailable status={state.status} onRetry={state.reload} />;
   return (
     <>
       {state.unreadableCount > 0 && (
