@@ -16,7 +16,6 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => {
     default: (key, message) => key === 'safe-area-view-deprecated' || warnOnce(key, message),
   };
 });
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-keep-awake', () => ({
   activateKeepAwakeAsync: jest.fn(async () => {}),
   deactivateKeepAwake: jest.fn(async () => {}),

@@ -17,8 +17,6 @@ import { inspectTakeFile } from './takes/takeFile';
 import { getTakeLibrary } from './takes/TakeLibrary';
 import { HEADER_BYTE_COUNT } from './wav/wavFormat';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const BYTES_PER_FRAME = 4;
 /** Long enough for two header refreshes and two chunks of Normalize. */
 const signals = [1, 2].map((seed) => createPcmNoise(5 * LOW_SAMPLE_RATE, seed));

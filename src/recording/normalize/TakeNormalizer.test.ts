@@ -14,7 +14,6 @@ import { CHUNK_FRAME_COUNT } from './normalizeWav';
 import { getTakeNormalizer } from './TakeNormalizer';
 import { getTakeLibrary } from '../takes/TakeLibrary';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.useFakeTimers();
 
 const FRAME_COUNT = 3 * CHUNK_FRAME_COUNT + 5;

@@ -15,7 +15,6 @@ import { getEntitlementStore } from '@/src/billing/EntitlementStore';
 import { getTakeRecorder } from './TakeRecorder';
 import { getTakeLibrary } from '../takes/TakeLibrary';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 // No test advances the timers, so each one also shows that its path works on a locked Android phone.
 jest.useFakeTimers();
 

@@ -11,8 +11,6 @@ import {
 import { TakeWriter } from './TakeWriter';
 import { getTakeLibrary } from '../takes/TakeLibrary';
 
-jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-
 const BLOCK_FRAME_COUNT = 1000;
 const signals = [1, 2].map((seed) => createPcmNoise(10 * BLOCK_FRAME_COUNT, seed));
 
