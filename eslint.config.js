@@ -53,6 +53,11 @@ module.exports = defineConfig([
     },
   },
   {
+    // The store's billing library is the app's only network use.
+    files: ['src/**', 'app/**', 'modules/**'],
+    rules: { 'no-restricted-globals': ['error', 'fetch', 'XMLHttpRequest', 'WebSocket'] },
+  },
+  {
     files: ['src/dsp/**'],
     ignores: TEST_FILES,
     rules: {

@@ -1,25 +1,13 @@
-import type { Browser } from 'playwright-core';
-
 import { convertHzToAxisPosition } from '@/src/dsp/logFrequencyAxis';
 
-import { AppPage } from './support/AppPage';
-import { launchBrowser } from './support/launchBrowser';
+import type { AppPage } from './support/AppPage';
+import { setUpAppPage } from './support/setUpAppPage';
 
-let browser: Browser;
 let app: AppPage;
 
-beforeAll(async () => {
-  browser = await launchBrowser();
-});
-afterAll(() => browser.close());
-
-beforeEach(async () => {
-  app = await AppPage.create(browser);
+setUpAppPage(async (newApp) => {
+  app = newApp;
   await app.open('/analyze');
-});
-afterEach(async () => {
-  await app.close();
-  expect(app.errors).toEqual([]);
 });
 
 test('a howl on the simulated stage is marked at the frequency of its loop', async () => {

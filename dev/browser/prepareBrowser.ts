@@ -7,6 +7,13 @@ export async function prepareBrowser(): Promise<void> {
   // react-native-web has no native controls to recolour.
   Appearance.setColorScheme = () => {};
 
+  // Its Switch ignores `thumbColor` while on, and its text fields get the browser's focus ring.
+  const style = document.createElement('style');
+  style.textContent = `
+    div:has(+ input[role='switch']) { background-color: white !important }
+    input, textarea { outline: none }`;
+  document.head.append(style);
+
   // Skia's own loader imports `fs`, which would break the phone bundle of this shared entry.
   await new Promise((onload, onerror) => {
     const script = document.createElement('script');

@@ -7,6 +7,7 @@ import type { Page } from 'playwright-core';
 
 import type { Tour } from './Tour';
 import { AppPage } from '../support/AppPage';
+import { findAccessibilityProblems } from '../support/findAccessibilityProblems';
 import { launchBrowser } from '../support/launchBrowser';
 import { startPreview } from '../support/startPreview';
 
@@ -25,6 +26,10 @@ const { values: options, positionals: selectedFeatures } = parseArgs({
 });
 
 async function captureAppearances(page: Page, size: string, name: string): Promise<void> {
+  for (const problem of await findAccessibilityProblems(page)) {
+    console.error(`${name}: ${problem}`);
+    process.exitCode = 1;
+  }
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_DURATION_MS);

@@ -32,4 +32,16 @@ const tourPurchase: Tour = async (app, capture) => {
   await capture('about');
 };
 
-export const tours = [tourPurchase];
+const tourError: Tour = async (app, capture) => {
+  await app.open('/');
+  await app.page.evaluate(() => {
+    devServices.audioRoute.subscribe = () => {
+      throw new Error('Thrown on purpose, to reach the error screen.');
+    };
+  });
+  await app.press('Settings');
+  await app.waitForText('Something went wrong');
+  await capture('error-screen');
+};
+
+export const tours = [tourPurchase, tourError];
