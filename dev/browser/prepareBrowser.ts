@@ -7,11 +7,12 @@ export async function prepareBrowser(): Promise<void> {
   // react-native-web has no native controls to recolour.
   Appearance.setColorScheme = () => {};
 
-  // Its Switch ignores `thumbColor` while on, and its text fields get the browser's focus ring.
+  // Its Switch ignores `thumbColor` while on, and its text fields get a focus ring and do not grow.
   const style = document.createElement('style');
   style.textContent = `
     div:has(+ input[role='switch']) { background-color: white !important }
-    input, textarea { outline: none }`;
+    input, textarea { outline: none }
+    textarea { field-sizing: content }`;
   document.head.append(style);
 
   // Skia's own loader imports `fs`, which would break the phone bundle of this shared entry.

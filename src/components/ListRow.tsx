@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/src/theme/metrics';
 import type { ColorRole } from '@/src/theme/palettes';
@@ -23,6 +23,9 @@ type ListRowProps = {
   isDisabled?: boolean;
 };
 
+/** Above this system text size, a title and a value no longer fit side by side. */
+const MAX_INLINE_VALUE_FONT_SCALE = 1.2;
+
 export function ListRow({
   title,
   subtitle,
@@ -34,18 +37,20 @@ export function ListRow({
   accessory = onPress && <Icon name="chevronRight" size={18} color="secondaryText" />,
   isDisabled,
 }: ListRowProps): ReactElement {
+  const isValueInline = useWindowDimensions().fontScale <= MAX_INLINE_VALUE_FONT_SCALE;
   const content = (
     <>
       {icon && <Icon name={icon} color={iconColor} />}
       <View style={styles.titles}>
         <Text color={titleColor}>{title}</Text>
+        {value && !isValueInline && <Text color="secondaryText">{value}</Text>}
         {subtitle && (
           <Text variant="subtitle" color="secondaryText">
             {subtitle}
           </Text>
         )}
       </View>
-      {value && (
+      {value && isValueInline && (
         <Text color="secondaryText" numberOfLines={1} style={styles.value}>
           {value}
         </Text>

@@ -60,5 +60,11 @@ const useStyles = createThemedStyles((palette) => ({
   },
   scrollContent: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.md },
   fixedContent: { flex: 1, gap: spacing.md },
-  footer: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.md },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+    // Fades the content that scrolls under the footer.
+    boxShadow: `0 -8px 8px -2px ${palette.page}`,
+  },
 }));

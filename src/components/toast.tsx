@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -27,12 +27,13 @@ export function showToast(message: string, tone: Tone = 'accent'): void {
 function ToastCard({ text1, props }: ToastConfigParams<{ tone: Tone }>): ReactElement {
   const styles = useStyles();
   return (
-    <View role="alert" style={styles.card}>
+    // It covers the header's buttons, so a tap dismisses it.
+    <Pressable role="alert" onPress={() => Toast.hide()} style={styles.card}>
       <Icon name={TONE_ICONS[props.tone]} color={props.tone} />
       <Text variant="message" weight="medium" style={styles.message}>
         {text1}
       </Text>
-    </View>
+    </Pressable>
   );
 }
 

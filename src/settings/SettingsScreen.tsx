@@ -54,7 +54,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon="headphones"
           title="Headphones"
-          value={route.isHeadphones ? 'Connected' : 'Not connected'}
+          subtitle={route.isHeadphones ? 'Connected' : 'Not connected'}
         />
       </GroupedList>
 
