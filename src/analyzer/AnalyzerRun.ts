@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { isSameTone, isToneOrHarmonic } from '@/src/dsp/feedback/frequencyRange';
+import { isSameTone } from '@/src/dsp/feedback/frequencyRange';
 import { LiveAnalyzer } from '@/src/dsp/LiveAnalyzer';
 import { HOP_SIZE } from '@/src/dsp/spectrum/SpectrumAnalyzer';
 
@@ -25,8 +25,6 @@ export type AnalyzerStatus = {
 
 /** Long enough to read the banner. */
 const CLIPPING_HOLD_SEC = 3;
-/** The app's own tone still reaches the microphone through the output's latency and the room. */
-const OWN_TONE_TAIL_SEC = 2;
 
 /** The Analyzer's findings from the time it is first opened, from microphone samples. */
 export class AnalyzerRun {
@@ -49,7 +47,6 @@ export class AnalyzerRun {
   private timeSec = 0;
   private clippingEndSec = 0;
   private ownToneHz: number | null = null;
-  private fadingTones: { frequencyHz: number; endSec: number }[] = [];
 
   push(samples: Float32Array, sampleRate: number): void {
     if (!this.analyzer || sampleRate !== this.sampleRate) {
@@ -73,12 +70,6 @@ export class AnalyzerRun {
 
   /** The frequency that the app itself plays, which is never marked; null once it is silent. */
   setOwnToneHz(frequencyHz: number | null): void {
-    if (this.ownToneHz !== null) {
-      this.fadingTones = [
-        ...this.fadingTones.filter((tone) => tone.endSec > this.timeSec),
-        { frequencyHz: this.ownToneHz, endSec: this.timeSec + OWN_TONE_TAIL_SEC },
-      ];
-    }
     this.ownToneHz = frequencyHz;
   }
 
@@ -97,16 +88,8 @@ export class AnalyzerRun {
 
     this.plotData.addFrame(analyzer.spectrum);
     this.strongBand.update(analyzer.spectrum);
-    this.updateStatus(
-      analyzer.markers.map((marker) => marker.frequencyHz).filter((hz) => !this.isFadingTone(hz)),
-    );
+    this.updateStatus(analyzer.markers.map((marker) => marker.frequencyHz));
     this.frameCount.setState((count) => count + 1);
-  }
-
-  private isFadingTone(frequencyHz: number): boolean {
-    return this.fadingTones.some(
-      (tone) => tone.endSec > this.timeSec && isToneOrHarmonic(frequencyHz, tone.frequencyHz),
-    );
   }
 
   private updateStatus(detectedHz: readonly number[]): void {
