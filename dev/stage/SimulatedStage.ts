@@ -21,7 +21,7 @@ export type StageSettings = {
   toneHz: number | null;
 };
 
-export const DEFAULT_STAGE_SETTINGS: StageSettings = {
+const DEFAULT_STAGE_SETTINGS: StageSettings = {
   gainDb: -12,
   isSpeaking: false,
   humHz: null,

@@ -27,7 +27,7 @@ export function convertToFloats(samples: Int16Array): Float32Array {
 }
 
 /** Decodes with wavefile, which shares no code with the app. */
-export function decodeWav(bytes: Uint8Array): DecodedWav {
+function decodeWav(bytes: Uint8Array): DecodedWav {
   const wav = new WaveFile(bytes);
   const { sampleRate } = wav.fmt as { sampleRate: number };
   const samples: unknown = wav.getSamples(false, Int16Array);

@@ -6,7 +6,7 @@ import type { Spectrum } from '@/src/dsp/spectrum/Spectrum';
 /** Points are evenly spaced on the frequency axis, about 30 to the octave, with one at each end. */
 export const PLOT_POINT_COUNT = 256;
 export const PLOT_MIN_DB = -110;
-export const PLOT_MAX_DB = 0;
+const PLOT_MAX_DB = 0;
 
 /** Share of a fall in level that the line follows per update. It follows a rise at once. */
 const RELEASE_RATIO = 0.35;

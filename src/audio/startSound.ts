@@ -28,7 +28,7 @@ export const FADE_IN_SEC = 5 * FADE_TIME_CONSTANT_SEC;
 export const SCHEDULING_LEAD_SEC = 0.03;
 
 /** A square law makes a slider's travel feel even. */
-export function convertVolumeToGain(volume: number): number {
+function convertVolumeToGain(volume: number): number {
   return volume ** 2;
 }
 

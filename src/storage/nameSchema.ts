@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 /** A typed name, such as a venue's or a take's. Issue messages are written for the user. */
 export const nameSchema = z

@@ -51,7 +51,7 @@ export class FeedbackFinder {
     this.howlDetector.update();
     this.holdDecay?.update();
     const loudestHowl = this.logHowls();
-    // A howl's harmonics and a held note keep their phase as well as any mode.
+    // A howl's harmonics and a held note keep their phase just as a mode does.
     if (!loudestHowl && !isNoteSounding(this.tracker.tracks)) {
       this.ringingDetector?.update(isVoiced);
     }

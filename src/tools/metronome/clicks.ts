@@ -3,7 +3,7 @@ export type ClickPattern = { bpm: number; beatsPerBar: number; isAccentOn: boole
 type ClickSound = { frequencyHz: number; amplitude: number };
 
 /** Both lie where a phone's speaker is efficient. */
-export const PLAIN_CLICK: ClickSound = { frequencyHz: 1100, amplitude: 0.36 };
+const PLAIN_CLICK: ClickSound = { frequencyHz: 1100, amplitude: 0.36 };
 export const ACCENT_CLICK: ClickSound = { frequencyHz: 1650, amplitude: 0.49 };
 
 const CLICK_DURATION_SEC = 0.05;
