@@ -94,6 +94,8 @@ test.each(ENTRY_PATHS.map((path, index) => ({ path, seed: FIRST_SEED + index }))
   'a random walk from $path never crashes or leaves audio running',
   async ({ path, seed }) => {
     const random = createSeededRandom(seed);
+    // The quiz draws its questions from Math.random.
+    jest.spyOn(Math, 'random').mockImplementation(createSeededRandom(seed));
     const services = await renderApp(path, createTestServices({ isFull: seed % 2 === 0 }));
     const steps = [];
     for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
